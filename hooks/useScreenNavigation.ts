@@ -1,0 +1,25 @@
+import { type Href, router, useNavigation } from 'expo-router';
+
+import { useStableCallback } from './useStableCallback';
+
+interface ScreenNavigation {
+  openRoute: (href: Href) => void;
+  goBack: () => void;
+}
+
+/** Navigation that a screen ignores once it has lost focus, so that a double tap acts once. */
+export function useScreenNavigation(): ScreenNavigation {
+  const navigation = useNavigation();
+
+  const openRoute = useStableCallback((href: Href) => {
+    if (navigation.isFocused()) router.navigate(href);
+  });
+
+  const goBack = useStableCallback(() => {
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  });
+
+  return { openRoute, goBack };
+}
