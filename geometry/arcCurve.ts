@@ -1,5 +1,6 @@
 import type { SkyPoint } from '@/types/sky';
 
+import { normalizeSignedDeg } from './angles';
 import { computeHorizonDeltaDeg, computeLookAngles } from './lookAngles';
 
 export interface ArcCurve {
@@ -35,4 +36,10 @@ export function computeArcCurve(latDeg: number, arcWindowDeg: number): ArcCurve 
   }
   windowPoints.push(getPoint(windowDeltaDeg));
   return { points, windowPoints };
+}
+
+/** The sample of the arc whose azimuth is nearest to azDeg; undefined if the arc is not visible. */
+export function findNearestArcPoint({ points }: ArcCurve, azDeg: number): SkyPoint | undefined {
+  const distancesDeg = points.map((point) => Math.abs(normalizeSignedDeg(point.azDeg - azDeg)));
+  return points[distancesDeg.indexOf(Math.min(...distancesDeg))];
 }

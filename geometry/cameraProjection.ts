@@ -79,15 +79,15 @@ export function projectPolyline(camera: Camera, directions: readonly Vector3[]):
 export function computeEdgeArrow(
   camera: Camera,
   direction: Vector3,
-  inset: number,
+  inset: Size,
 ): ScreenPoint & { angleDeg: number } {
   const angleRad = Math.atan2(
     computeDotProduct(direction, camera.right),
     computeDotProduct(direction, camera.up),
   );
   const distance = Math.min(
-    (camera.width / 2 - inset) / Math.abs(Math.sin(angleRad)),
-    (camera.height / 2 - inset) / Math.abs(Math.cos(angleRad)),
+    (camera.width / 2 - inset.width) / Math.abs(Math.sin(angleRad)),
+    (camera.height / 2 - inset.height) / Math.abs(Math.cos(angleRad)),
   );
   return {
     x: camera.width / 2 + distance * Math.sin(angleRad),

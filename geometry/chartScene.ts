@@ -6,6 +6,7 @@ import { type ChartProjection, isOnScreen, type ScreenPoint } from './chartProje
 import { fitViewport, getCenterAzimuthDeg, type Viewport } from './chartViewport';
 import { buildOutlineEdges, type OutlineEdge } from './outlineEdges';
 import type { PlannedSlot, SitePlan } from './sitePlan';
+import { computeStatus } from './slotResults';
 
 /** Everything that a chart draws, in sky coordinates. */
 export interface ChartScene {
@@ -55,4 +56,14 @@ export function projectSlots(
     if (isOnScreen(point, projection)) markers.push({ x: point.x, y: point.y, planned });
   }
   return markers;
+}
+
+/** The nearby slots with the statuses that they would have behind unsaved outlines. */
+export function createDraftScene(plan: SitePlan, outlines: readonly Outline[]): ChartScene {
+  const scene = createChartScene(plan, [], outlines);
+  const slots = plan.nearbySlots.map((planned) => {
+    const status = computeStatus(planned.azTrueDeg, planned.elDeg, scene.edges, plan.settings);
+    return status === planned.status ? planned : { ...planned, status };
+  });
+  return { ...scene, slots };
 }

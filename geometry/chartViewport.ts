@@ -96,11 +96,14 @@ export function centerViewport(viewport: Viewport, point: SkyPoint): Viewport {
   });
 }
 
-/** Returns the same viewport if it shows the point, and otherwise one centered on it. */
-export function revealPoint(viewport: Viewport, point: SkyPoint): Viewport {
+export function isPointVisible(viewport: Viewport, point: SkyPoint): boolean {
   const x =
     (getOffsetDeg(viewport.centerAzDeg, point.azDeg) - viewport.leftDeg) / viewport.widthDeg;
   const y = (point.elDeg - viewport.bottomDeg) / viewport.heightDeg;
-  const isVisible = x >= 0.04 && x <= 0.96 && y >= 0 && y <= 1;
-  return isVisible ? viewport : centerViewport(viewport, point);
+  return x >= 0.04 && x <= 0.96 && y >= 0 && y <= 1;
+}
+
+/** Returns the same viewport if it shows the point, and otherwise one centered on it. */
+export function revealPoint(viewport: Viewport, point: SkyPoint): Viewport {
+  return isPointVisible(viewport, point) ? viewport : centerViewport(viewport, point);
 }

@@ -6,6 +6,8 @@ import {
   computeCrossProduct,
   computeDotProduct,
   computeLength,
+  convertToSkyPoint,
+  convertToVector,
   scaleVector,
 } from './vectors';
 
@@ -65,34 +67,41 @@ function computeCompass(up: Vector3, field: Vector3, isFlat: boolean): Compass |
   };
 }
 
-function smoothVector(previous: Vector3 | null, next: Vector3, weight: number): Vector3 {
-  return previous ? combineVectors(previous, 1 - weight, next, weight) : next;
+/** A low-pass filter. It smooths vectors and not angles, which wrap at north. */
+function createVectorFilter(): (vector: Vector3, timestampMs: number) => Vector3 {
+  let smoothed: Vector3 | null = null;
+  let previousTimestampMs = 0;
+
+  return (vector, timestampMs) => {
+    const elapsedMs = Math.max(0, timestampMs - previousTimestampMs);
+    const weight = 1 - Math.exp(-elapsedMs / FILTER_TIME_CONSTANT_MS);
+    previousTimestampMs = timestampMs;
+    smoothed = smoothed ? combineVectors(smoothed, 1 - weight, vector, weight) : vector;
+    return smoothed;
+  };
 }
 
-/**
- * Returns a stateful function from samples to orientations. It low-pass filters the two vectors
- * and not the angles, which wrap at north. It returns null in free fall, when up is undefined.
- */
+export function createHeadingFilter(): (headingDeg: number, timestampMs: number) => number {
+  const filterVector = createVectorFilter();
+  return (headingDeg, timestampMs) =>
+    convertToSkyPoint(filterVector(convertToVector(headingDeg, 0), timestampMs)).azDeg;
+}
+
+/** Returns a stateful function from samples to orientations, or to null if gravity reads zero. */
 export function createOrientationFilter(): (sample: MotionSample) => Orientation | null {
-  let up: Vector3 | null = null;
-  let field: Vector3 | null = null;
-  let previousTimestampMs = 0;
+  const filterUp = createVectorFilter();
+  const filterField = createVectorFilter();
   let isFlat = false;
 
-  return (sample) => {
-    const elapsedMs = Math.max(0, sample.timestampMs - previousTimestampMs);
-    const weight = 1 - Math.exp(-elapsedMs / FILTER_TIME_CONSTANT_MS);
-    previousTimestampMs = sample.timestampMs;
-    up = smoothVector(up, sample.up, weight);
-    const hasField = sample.field !== null && computeLength(sample.field) > 0;
-    field = sample.field && hasField ? smoothVector(field, sample.field, weight) : null;
-
-    const gravity = computeLength(up);
+  return ({ up, field, timestampMs }) => {
+    const smoothedUp = filterUp(up, timestampMs);
+    const gravity = computeLength(smoothedUp);
     if (gravity === 0) return null;
 
-    const unitUp = scaleVector(up, 1 / gravity);
+    const unitUp = scaleVector(smoothedUp, 1 / gravity);
     const tilt = computeTilt(unitUp, isFlat);
     isFlat = tilt.isFlat;
-    return { tilt, compass: field && computeCompass(unitUp, field, isFlat) };
+    if (field === null || computeLength(field) === 0) return { tilt, compass: null };
+    return { tilt, compass: computeCompass(unitUp, filterField(field, timestampMs), isFlat) };
   };
 }

@@ -8,7 +8,7 @@ const MAX_STRENGTH_ERROR_RATIO = 0.15;
 const MAX_DIP_ERROR_DEG = 10;
 
 interface SensorReadingInput {
-  compass: Compass;
+  compass: Compass | null;
   /** Null unless the platform supplies one that applies to the way the phone is held. */
   trueHeading: TrueHeadingSample | null;
   expectedField: MagneticField;
@@ -26,15 +26,16 @@ function detectInterference(compass: Compass, expectedField: MagneticField): boo
   );
 }
 
-export function computeSensorReading(input: SensorReadingInput): HeadingReading {
+export function computeSensorReading(input: SensorReadingInput): HeadingReading | null {
   const { compass, trueHeading, expectedField, measuredDeclinationDeg, at } = input;
   const { declinationDeg } = expectedField;
-  const hasInterference = detectInterference(compass, expectedField);
+  const hasInterference = compass !== null && detectInterference(compass, expectedField);
 
   // A shadow correction is measured on the magnetic heading, so it applies to that source only.
   if (trueHeading && measuredDeclinationDeg === null) {
     return { ...trueHeading, source: 'trueSensor', at, hasInterference, shadowOffsetDeg: null };
   }
+  if (!compass) return null;
   return {
     valueDeg: convertToTrueDeg(compass.headingDeg, measuredDeclinationDeg ?? declinationDeg),
     source: 'magneticCorrected',

@@ -1,6 +1,6 @@
 import type { Settings } from '@/types/settings';
 import type { Site } from '@/types/site';
-import type { Slot, SlotResult } from '@/types/slot';
+import type { Slot, SlotResult, SlotStatus } from '@/types/slot';
 
 import { normalizeSignedDeg } from './angles';
 import { type ArcCurve, computeArcCurve } from './arcCurve';
@@ -105,4 +105,8 @@ export function findNeighborSlots(
   const index = ordered.indexOf(selected);
   if (index === -1) return { previous: undefined, next: undefined };
   return { previous: ordered[index - 1], next: ordered[index + 1] };
+}
+
+export function countByStatus(slots: readonly PlannedSlot[], status: SlotStatus): number {
+  return slots.filter((planned) => planned.status === status).length;
 }

@@ -31,7 +31,7 @@ export function computeSlotResults(input: SlotResultsInput): SlotResult[] {
   });
 }
 
-function computeStatus(
+export function computeStatus(
   azDeg: number,
   elDeg: number,
   edges: readonly OutlineEdge[],

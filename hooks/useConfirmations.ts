@@ -7,6 +7,8 @@ import { formatSlotName } from '@/utils/formatSlots';
 import { useShowDialog } from './useStoreState';
 
 interface Confirmations {
+  confirmDiscard: (onConfirm: () => void) => void;
+  confirmPdfDeletion: (fileName: string, onConfirm: () => void) => void;
   confirmSiteDeletion: (site: Site, onConfirm: () => void) => void;
   confirmSlotDeletion: (slot: Slot, onConfirm: () => void) => void;
   /** Hiding is reversible, so it asks only if it would remove pins. */
@@ -38,6 +40,22 @@ export function useConfirmations(): Confirmations {
   }
 
   return {
+    confirmDiscard: (onConfirm) =>
+      showDialog({
+        title: 'Discard changes?',
+        message: 'What you changed here has not been saved.',
+        actions: [{ label: 'Discard', isDestructive: true, onPress: onConfirm }],
+        dismissLabel: 'Keep editing',
+      }),
+
+    confirmPdfDeletion: (fileName, onConfirm) =>
+      confirmAction(
+        'Delete',
+        'this PDF',
+        `${fileName} will be removed from this phone.`,
+        onConfirm,
+      ),
+
     confirmSiteDeletion(site, onConfirm) {
       const message = 'Its note, pins and obstruction go too. Saved PDFs stay, in Settings.';
       confirmAction('Delete', `“${site.name}”`, message, onConfirm);

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { MAX_USER_SLOT_COUNT } from '@/constants/limits';
 import { deleteSlotPins } from '@/database/pinRepository';
 import * as slotRepository from '@/database/slotRepository';
 import { runTransaction } from '@/database/transaction';
@@ -7,6 +8,12 @@ import type { DatabaseConnection, Services } from '@/device/services';
 import type { Slot, SlotDetails } from '@/types/slot';
 
 import type { SiteState } from './siteStore';
+
+export const TOO_MANY_USER_SLOTS = `You can add up to ${MAX_USER_SLOT_COUNT} slots of your own`;
+
+export function canAddUserSlot(slots: readonly Slot[]): boolean {
+  return slots.filter((slot) => !slot.builtIn).length < MAX_USER_SLOT_COUNT;
+}
 
 /** Every write throws if it fails, and then leaves the database and the store unchanged. */
 export interface SlotState {
@@ -24,7 +31,7 @@ export function createSlotStore(
   services: Services,
   siteStore: StoreApi<SiteState>,
 ): StoreApi<SlotState> {
-  return createStore<SlotState>((set) => {
+  return createStore<SlotState>((set, get) => {
     function commitSlots(write: () => void): void {
       const slots = runTransaction(database, () => {
         write();
@@ -44,8 +51,10 @@ export function createSlotStore(
     return {
       slots: slotRepository.listSlots(database),
 
-      createSlot: (details) =>
-        commitSlots(() => slotRepository.insertUserSlot(database, services.generateId(), details)),
+      createSlot(details) {
+        if (!canAddUserSlot(get().slots)) throw new RangeError(TOO_MANY_USER_SLOTS);
+        commitSlots(() => slotRepository.insertUserSlot(database, services.generateId(), details));
+      },
 
       updateSlot: (slotId, details) =>
         commitSlots(() => slotRepository.updateUserSlot(database, slotId, details)),

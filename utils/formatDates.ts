@@ -35,11 +35,17 @@ export function formatIsoDate(date: Date): string {
 export function formatRelativeTime(date: Date, now: Date): string {
   const minuteCount = differenceInMinutes(now, date);
   const dayCount = differenceInCalendarDays(now, date);
-  if (minuteCount === 0) return 'just now';
-  if (minuteCount > 0 && minuteCount < 60) return `${formatCount(minuteCount, 'minute')} ago`;
-  if (minuteCount > 0 && dayCount === 0) {
-    return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
-  }
+  if (minuteCount < 1) return 'just now';
+  if (minuteCount < 60) return `${formatCount(minuteCount, 'minute')} ago`;
+  if (dayCount === 0) return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
   if (dayCount === 1) return 'yesterday';
   return format(date, date.getFullYear() === now.getFullYear() ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "28 Feb – 4 Mar 2027", or one date if both are on the same day. */
+export function formatDateRange(start: Date, end: Date): string {
+  const endText = format(end, 'd MMM yyyy');
+  return differenceInCalendarDays(end, start) === 0
+    ? endText
+    : `${format(start, 'd MMM')} – ${endText}`;
 }

@@ -37,3 +37,10 @@ export function formatHeadingSource(reading: HeadingReading, field: MagneticFiel
   if (hasInterference) parts.push('interference');
   return parts.join(' · ');
 }
+
+/** Instructions that need no sensor. turnDeg is from the sun's azimuth to the target's. */
+export function describeShadowBearing(turnDeg: number): string {
+  const isAligned = Math.round(turnDeg) === 0;
+  const ending = isAligned ? 'and you face the target' : `then ${formatTurn(turnDeg)}`;
+  return `Stand with your shadow straight behind you, ${ending}`;
+}

@@ -48,3 +48,8 @@ export function formatSkew(skewDeg: number, latDeg: number): SkewText {
     facingDirection: showsComputed ? computed.facingDirection : null,
   };
 }
+
+export function describeSkewViewpoint({ facingDirection }: SkewText): string {
+  const facingText = facingDirection ? ` Facing the dish, it is ${facingDirection}.` : '';
+  return `Skew is as seen from behind the dish, looking at the satellite.${facingText}`;
+}

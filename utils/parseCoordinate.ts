@@ -17,12 +17,12 @@ interface ParsedAngle {
   axis: Axis | null;
 }
 
-export const AXIS_LETTERS: Record<Axis, [positive: string, negative: string]> = {
+const AXIS_LETTERS: Record<Axis, [positive: string, negative: string]> = {
   lat: ['N', 'S'],
   lon: ['E', 'W'],
 };
 const AXIS_LIMITS_DEG: Record<Axis, number> = { lat: 90, lon: 180 };
-const AXIS_NAMES: Record<Axis, string> = { lat: 'Latitude', lon: 'Longitude' };
+export const AXIS_NAMES: Record<Axis, string> = { lat: 'Latitude', lon: 'Longitude' };
 const MAX_PAIR_LENGTH = 100;
 
 const NUMBER = `(${DECIMAL_PATTERN})`;

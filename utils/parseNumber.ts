@@ -58,7 +58,11 @@ export function parseAngle(text: string, { min, max }: NumberRange): ParsedNumbe
 }
 
 /** Accepts the selected unit's symbol after the number. */
-export function parseLength(text: string, unit: LengthUnit, allowsZero: boolean): ParsedNumber {
+export function parseLength(
+  text: string,
+  unit: LengthUnit,
+  { allowsZero = false } = {},
+): ParsedNumber {
   const [, digits, typedUnit = unit] = /^(.*?) ?(m|ft)?$/i.exec(normalizeNumericText(text)) ?? [''];
   if (typedUnit.toLowerCase() !== unit) return createFailure(`The unit is set to ${unit}`);
   if (/^[1-9]\d*,\d{3}$/.test(digits)) {

@@ -23,6 +23,8 @@ export type SlotLabel = PlacedLabel<SlotLabelRequest>;
 interface SlotLabelsInput {
   markers: readonly SlotMarker[];
   selectedSlotId: string | null;
+  /** False labels only the pinned and selected slots. */
+  hasLongitudes?: boolean;
   bounds: Size;
   reservedAreas: readonly Rect[];
 }
@@ -74,13 +76,13 @@ function createLongitudeRequest(marker: SlotMarker): SlotLabelRequest {
 
 /** Names the pinned and selected slots, then adds the longitudes of the others where they fit. */
 export function layOutSlotLabels(input: SlotLabelsInput): SlotLabel[] {
-  const { markers, selectedSlotId, bounds, reservedAreas } = input;
+  const { markers, selectedSlotId, hasLongitudes = true, bounds, reservedAreas } = input;
   const hasPill = ({ planned }: SlotMarker): boolean =>
     planned.isPinned || planned.slotId === selectedSlotId;
   const pillMarkers = markers.filter(hasPill).sort((a, b) => a.x - b.x);
   const requests = [
     ...createPillRequests(pillMarkers, selectedSlotId),
-    ...markers.filter((marker) => !hasPill(marker)).map(createLongitudeRequest),
+    ...markers.filter((marker) => hasLongitudes && !hasPill(marker)).map(createLongitudeRequest),
   ];
   return layOutLabels({ requests, bounds, reservedAreas, markers });
 }

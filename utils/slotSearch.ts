@@ -3,18 +3,11 @@ import type { CatalogSlot } from '@/types/slot';
 
 import { parseCoordinate } from './parseCoordinate';
 import { findTypedDirection } from './signedInput';
-import { normalizeSearchText } from './text';
+import { createSearchTextGetter, normalizeSearchText } from './text';
 
 type SlotPredicate = (slot: CatalogSlot) => boolean;
 
-const searchTextCache = new WeakMap<CatalogSlot, string>();
-
-function getSearchText(slot: CatalogSlot): string {
-  const searchText =
-    searchTextCache.get(slot) ?? [slot.label, ...slot.services].map(normalizeSearchText).join('\n');
-  searchTextCache.set(slot, searchText);
-  return searchText;
-}
+const getSearchText = createSearchTextGetter((slot: CatalogSlot) => [slot.label, ...slot.services]);
 
 /** A whole number matches every tenth of that degree. Without E or W both sides match. */
 function createLongitudePredicate(text: string): SlotPredicate {

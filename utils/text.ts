@@ -34,3 +34,15 @@ export function isPastedChange(previousText: string, text: string): boolean {
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
+
+/** Returns a function that normalizes an item's fields for search, once per item. */
+export function createSearchTextGetter<Item extends object>(
+  getFields: (item: Item) => string[],
+): (item: Item) => string {
+  const cache = new WeakMap<Item, string>();
+  return (item) => {
+    const searchText = cache.get(item) ?? getFields(item).map(normalizeSearchText).join('\n');
+    cache.set(item, searchText);
+    return searchText;
+  };
+}

@@ -1,0 +1,126 @@
+import { type ReactElement, useState } from 'react';
+
+import { Caption } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { FormFooter } from '@/components/common/FormFooter';
+import { HandCompassSwitch } from '@/components/common/HandCompassSwitch';
+import { LengthUnitControl } from '@/components/common/LengthUnitControl';
+import { Notice } from '@/components/common/Notice';
+import { NumberField } from '@/components/common/NumberField';
+import { ScrollScreen } from '@/components/common/Screen';
+import { BackButton, ScreenHeader } from '@/components/common/ScreenHeader';
+import { AZIMUTH_RANGE } from '@/constants/limits';
+import { SHORT_DISCLAIMER } from '@/constants/messages';
+import { convertToTrueDeg } from '@/geometry/magneticField';
+import { useBackInterceptor } from '@/hooks/useBackInterceptor';
+import { useConfirmations } from '@/hooks/useConfirmations';
+import { useMagneticField } from '@/hooks/useMagneticField';
+import { useSettings } from '@/hooks/useStoreState';
+import type { Site } from '@/types/site';
+import type { Outline } from '@/types/sky';
+import { formatAngle, formatAzimuth } from '@/utils/formatNumbers';
+import { parseAngle, parseLength } from '@/utils/parseNumber';
+
+import type { MeasurementTool } from './measurementTools';
+
+interface MeasurementScreenProps {
+  site: Site;
+  tool: MeasurementTool;
+  onAdd: (outline: Outline) => void;
+  onClose: () => void;
+}
+
+function describeOutline({ kind, vertices }: Outline): { title: string; message: string } {
+  const peak = formatAngle(Math.max(...vertices.map((vertex) => vertex.elDeg)));
+  return {
+    title:
+      kind === 'skyline'
+        ? `Blocks up to ${peak}`
+        : `Blocks everything above ${peak} straight ahead`,
+    message: `From true azimuth ${formatAzimuth(vertices[0].azDeg)} clockwise to ${formatAzimuth(vertices[vertices.length - 1].azDeg)}.`,
+  };
+}
+
+export function MeasurementScreen({
+  site,
+  tool,
+  onAdd,
+  onClose,
+}: MeasurementScreenProps): ReactElement {
+  const { lengthUnit } = useSettings();
+  const field = useMagneticField(site);
+  const { confirmDiscard } = useConfirmations();
+  const [bearingText, setBearingText] = useState('');
+  const [isMagnetic, setIsMagnetic] = useState(false);
+  const [lengthTexts, setLengthTexts] = useState(() => tool.lengthFields.map(() => ''));
+
+  const bearing = parseAngle(bearingText, AZIMUTH_RANGE);
+  const lengths = lengthTexts.map((text) => parseLength(text, lengthUnit));
+  const outline =
+    bearing.ok && lengths.every((length) => length.ok)
+      ? tool.createOutline(
+          convertToTrueDeg(bearing.value, isMagnetic ? field.declinationDeg : 0),
+          lengths.map((length) => length.value),
+        )
+      : null;
+
+  function requestClose(): void {
+    if ([bearingText, ...lengthTexts].some(Boolean)) confirmDiscard(onClose);
+    else onClose();
+  }
+
+  useBackInterceptor(true, requestClose);
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={tool.title}
+          subtitle={site.name}
+          leading={<BackButton onPress={requestClose} />}
+        />
+      }
+      footer={
+        <FormFooter
+          submitLabel="Add to chart"
+          canSubmit={outline !== null}
+          onSubmit={() => outline && onAdd(outline)}
+          onCancel={requestClose}
+        />
+      }
+    >
+      <Card>
+        <tool.Drawing />
+        <NumberField
+          {...tool.bearingField}
+          unit="°"
+          value={bearingText}
+          parsed={bearing}
+          onChangeText={setBearingText}
+        />
+        <HandCompassSwitch field={field} isOn={isMagnetic} onChange={setIsMagnetic} />
+      </Card>
+      {tool.lengthFields.length > 0 && (
+        <Card>
+          <LengthUnitControl />
+          {tool.lengthFields.map((lengthField, index) => (
+            <NumberField
+              key={lengthField.label}
+              {...lengthField}
+              unit={lengthUnit}
+              value={lengthTexts[index]}
+              parsed={lengths[index]}
+              onChangeText={(text) =>
+                setLengthTexts((texts) =>
+                  texts.map((oldText, textIndex) => (textIndex === index ? text : oldText)),
+                )
+              }
+            />
+          ))}
+        </Card>
+      )}
+      {outline && <Notice {...describeOutline(outline)} />}
+      <Caption isCentered>{SHORT_DISCLAIMER}</Caption>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useMemo, useRef } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+
+import type { ChartProjection, ScreenPoint } from '@/geometry/chartProjection';
+import { panViewport, type Viewport, zoomViewport } from '@/geometry/chartViewport';
+
+import { useStableCallback } from './useStableCallback';
+
+/** Receives the rest of a drag that began on a handle. */
+export interface Drag {
+  move: (translation: ScreenPoint) => void;
+  end: () => void;
+}
+
+export interface ChartGestureHandlers {
+  onTap: (point: ScreenPoint, projection: ChartProjection) => void;
+  /**
+   * Returns a Drag to take over the gesture, or null to pan the chart. A chart with this handler
+   * takes drags in every direction, so they never scroll the page.
+   */
+  onDragStart?: (point: ScreenPoint, projection: ChartProjection) => Drag | null;
+}
+
+const PAGE_SCROLL_THRESHOLD = 10;
+const DRAG_THRESHOLD = 4;
+
+export function useChartGestures(
+  projection: ChartProjection,
+  updateViewport: (update: (viewport: Viewport) => Viewport) => void,
+  { onTap, onDragStart }: ChartGestureHandlers,
+): ComposedGesture {
+  const touchDownRef = useRef<ScreenPoint>({ x: 0, y: 0 });
+  const dragRef = useRef<Drag | null>(null);
+  const takesAllDrags = onDragStart !== undefined;
+
+  const handleTap = useStableCallback((point: ScreenPoint) => onTap(point, projection));
+
+  const handleTouchDown = useStableCallback(({ x, y }: ScreenPoint) => {
+    touchDownRef.current = { x, y };
+  });
+
+  const handlePanStart = useStableCallback(() => {
+    dragRef.current = onDragStart?.(touchDownRef.current, projection) ?? null;
+  });
+
+  const handlePan = useStableCallback(
+    (event: ScreenPoint & { changeX: number; changeY: number }) => {
+      if (dragRef.current) {
+        dragRef.current.move({
+          x: event.x - touchDownRef.current.x,
+          y: event.y - touchDownRef.current.y,
+        });
+        return;
+      }
+      const rightDeg = -event.changeX / projection.pixelsPerAzDeg;
+      const upDeg = event.changeY / projection.pixelsPerElDeg;
+      updateViewport((viewport) => panViewport(viewport, rightDeg, upDeg));
+    },
+  );
+
+  const handlePanEnd = useStableCallback(() => {
+    dragRef.current?.end();
+    dragRef.current = null;
+  });
+
+  const handlePinch = useStableCallback(
+    (event: { focalX: number; focalY: number; scaleChange: number }) => {
+      const focus = projection.unprojectPoint({ x: event.focalX, y: event.focalY });
+      updateViewport((viewport) => zoomViewport(viewport, event.scaleChange, focus));
+    },
+  );
+
+  return useMemo(() => {
+    // The handlers call geometry and React state, so they run on the JavaScript thread.
+    const tap = Gesture.Tap()
+      .withTestId('chart-tap')
+      .runOnJS(true)
+      .maxDistance(PAGE_SCROLL_THRESHOLD)
+      .onStart(handleTap);
+    const pinch = Gesture.Pinch().withTestId('chart-pinch').runOnJS(true).onChange(handlePinch);
+    const pan = Gesture.Pan()
+      .withTestId('chart-pan')
+      .runOnJS(true)
+      .maxPointers(1)
+      .onBegin(handleTouchDown)
+      .onStart(handlePanStart)
+      .onChange(handlePan)
+      .onEnd(handlePanEnd);
+    if (takesAllDrags) {
+      pan.minDistance(DRAG_THRESHOLD);
+    } else {
+      pan
+        .activeOffsetX([-PAGE_SCROLL_THRESHOLD, PAGE_SCROLL_THRESHOLD])
+        .failOffsetY([-PAGE_SCROLL_THRESHOLD, PAGE_SCROLL_THRESHOLD]);
+    }
+    return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
+  }, [
+    takesAllDrags,
+    handleTap,
+    handleTouchDown,
+    handlePanStart,
+    handlePan,
+    handlePanEnd,
+    handlePinch,
+  ]);
+}
