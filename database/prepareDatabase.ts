@@ -1,8 +1,8 @@
-import type { DatabaseConnection } from '@/device/services';
-import type { Catalog } from '@/types/slot';
-
 import { syncCatalog } from './catalogRepository';
 import { MIGRATIONS } from './migrations';
+
+import type { DatabaseConnection } from '@/device/services';
+import type { Catalog } from '@/types/slot';
 
 export class NewerSchemaError extends Error {}
 

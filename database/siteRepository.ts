@@ -1,7 +1,7 @@
+import { OUTLINES_JSON_SQL } from './outlineRepository';
+
 import type { DatabaseConnection, SqlValue } from '@/device/services';
 import type { Dish, Site, SiteDetails } from '@/types/site';
-
-import { OUTLINES_JSON_SQL } from './outlineRepository';
 
 type SiteRow = Omit<Site, 'pinnedSlotIds' | 'outlines' | 'dish'> & {
   pinsJson: string;

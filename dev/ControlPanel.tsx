@@ -1,9 +1,9 @@
 import type { CSSProperties, ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { FakeControlValues } from '@/test/fakes/fakeControls';
-
 import type { DevApi } from './devApi';
+
+import type { FakeControlValues } from '@/test/fakes/fakeControls';
 
 type ControlKey = keyof FakeControlValues;
 

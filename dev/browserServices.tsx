@@ -1,3 +1,15 @@
+import { captureSvg, openPrintDialog } from './browserDocuments';
+import {
+  clearStoredData,
+  createStoredControls,
+  readStoredData,
+  writeStoredData,
+} from './browserStorage';
+import { DEV_API_READY_EVENT } from './devApi';
+import { insertGeneratedData } from './generatedData';
+import { RooftopScene } from './RooftopScene';
+import { insertSampleSites } from './sampleSites';
+
 import type { Services } from '@/device/services';
 import { createAppStores } from '@/stores/appStores';
 import { createFakeCamera } from '@/test/fakes/fakeCamera';
@@ -9,18 +21,6 @@ import {
   createSqlJsDatabase,
   isWriteStatement,
 } from '@/test/fakes/sqlJsConnection';
-
-import {
-  clearStoredData,
-  createStoredControls,
-  readStoredData,
-  writeStoredData,
-} from './browserStorage';
-import { captureSvg, openPrintDialog } from './browserDocuments';
-import { DEV_API_READY_EVENT } from './devApi';
-import { insertGeneratedData } from './generatedData';
-import { RooftopScene } from './RooftopScene';
-import { insertSampleSites } from './sampleSites';
 
 /** The test fakes, plus what a browser adds: persistence, a camera picture and a print dialog. */
 export async function createBrowserServices(): Promise<Services> {

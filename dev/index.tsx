@@ -3,11 +3,11 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { AppRoot } from '@/AppRoot';
-import type { Services } from '@/device/services';
-
 import { createBrowserServices } from './browserServices';
 import { Workbench } from './Workbench';
+
+import { AppRoot } from '@/AppRoot';
+import type { Services } from '@/device/services';
 
 const MIN_WORKBENCH_WIDTH = 800;
 

@@ -1,9 +1,9 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import type { TrueHeadingSample } from '@/types/heading';
-
 import type { HeadingSource } from './services';
+
+import type { TrueHeadingSample } from '@/types/heading';
 
 /** Indexed by expo-location's accuracy level. Level 3 only means "20° or better", so it is unknown. */
 const ACCURACY_DEG_BY_LEVEL = [180, 50, 35, null];

@@ -1,10 +1,10 @@
 import { Accelerometer, Magnetometer, MagnetometerUncalibrated } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import type { MotionSource } from './services';
+
 import { scaleVector } from '@/geometry/vectors';
 import type { Vector3 } from '@/types/heading';
-
-import type { MotionSource } from './services';
 
 const UPDATE_INTERVAL_MS = 33;
 

@@ -1,7 +1,7 @@
-import type { SkyPoint } from '@/types/sky';
-
 import { normalizeSignedDeg } from './angles';
 import { computeHorizonDeltaDeg, computeLookAngles } from './lookAngles';
+
+import type { SkyPoint } from '@/types/sky';
 
 export interface ArcCurve {
   /** Horizon to horizon; empty if the arc is not visible. */

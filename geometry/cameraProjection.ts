@@ -1,9 +1,9 @@
-import type { Vector3 } from '@/types/heading';
-import type { SkyPoint } from '@/types/sky';
-
 import { RAD_PER_DEG } from './angles';
 import type { ScreenPoint, Size } from './chartProjection';
 import { combineVectors, computeCrossProduct, computeDotProduct, convertToVector } from './vectors';
+
+import type { Vector3 } from '@/types/heading';
+import type { SkyPoint } from '@/types/sky';
 
 /** Where the camera looks, and the phone's clockwise roll about that direction. */
 export interface CameraPose extends SkyPoint {

@@ -1,5 +1,3 @@
-import type { Vector3 } from '@/types/heading';
-
 import { type Camera, projectDirection, projectPolyline } from './cameraProjection';
 import { isOnScreen } from './chartProjection';
 import type { ChartScene, SlotMarker } from './chartScene';
@@ -8,6 +6,8 @@ import { BASE_ELEVATION_DEG, interpolateEdge, type OutlineEdge } from './outline
 import type { PlannedSlot } from './sitePlan';
 import { buildPolylinePath } from './svgPaths';
 import { convertToVector } from './vectors';
+
+import type { Vector3 } from '@/types/heading';
 
 /** A chart scene as unit vectors, computed once so that each frame needs no trigonometry. */
 export interface CameraScene {

@@ -1,7 +1,7 @@
-import type { SkyPoint } from '@/types/sky';
-
 import { clamp, normalizeAzimuthDeg } from './angles';
 import { getOffsetDeg, type Viewport } from './chartViewport';
+
+import type { SkyPoint } from '@/types/sky';
 
 export interface ScreenPoint {
   x: number;

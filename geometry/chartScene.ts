@@ -1,12 +1,12 @@
-import type { Outline, SkyPoint } from '@/types/sky';
-import type { LookAngles } from '@/types/slot';
-
 import type { ArcCurve } from './arcCurve';
 import { type ChartProjection, isOnScreen, type ScreenPoint } from './chartProjection';
 import { fitViewport, getCenterAzimuthDeg, type Viewport } from './chartViewport';
 import { buildOutlineEdges, type OutlineEdge } from './outlineEdges';
 import type { PlannedSlot, SitePlan } from './sitePlan';
 import { computeStatus } from './slotResults';
+
+import type { Outline, SkyPoint } from '@/types/sky';
+import type { LookAngles } from '@/types/slot';
 
 /** Everything that a chart draws, in sky coordinates. */
 export interface ChartScene {

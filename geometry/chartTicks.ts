@@ -10,7 +10,7 @@ export interface Tick {
 // Every azimuth step divides 90°, so the cardinal points always have a tick.
 const AZIMUTH_STEPS_DEG = [1, 2, 5, 15, 30, 45, 90];
 const ELEVATION_STEPS_DEG = [0.5, 1, 2, 5, 10, 15, 30];
-const MIN_AZIMUTH_SPACING = 44;
+const MIN_AZIMUTH_SPACING = 43;
 const MIN_ELEVATION_SPACING = 27;
 
 function chooseStepDeg(stepsDeg: number[], pixelsPerDeg: number, minSpacing: number): number {

@@ -1,6 +1,6 @@
-import type { SkyPoint } from '@/types/sky';
-
 import { clamp, normalizeSignedDeg } from './angles';
+
+import type { SkyPoint } from '@/types/sky';
 
 /** The visible part of the chart. Horizontal positions are offsets from centerAzDeg, −180 to 180. */
 export interface Viewport {
@@ -15,8 +15,9 @@ const MIN_WIDTH_DEG = 3;
 const MIN_HEIGHT_DEG = 1;
 const MIN_FITTED_WIDTH_DEG = 44;
 const MIN_FITTED_HEIGHT_DEG = 12;
-/** Leaves room for the elevation labels on the left. */
-const FITTED_WIDTH_FACTOR = 1.3;
+/** Right of the middle, which leaves room for the elevation labels. */
+const FITTED_CENTER_FRACTION = 0.53;
+const FITTED_WIDTH_FACTOR = 1.22;
 const FITTED_HEIGHT_FACTOR = 1.18;
 
 /** The equator-facing azimuth, on which the chart is centered. */
@@ -59,7 +60,7 @@ export function fitViewport(centerAzDeg: number, points: readonly SkyPoint[]): V
   );
   return constrainViewport({
     centerAzDeg,
-    leftDeg: (minOffsetDeg + maxOffsetDeg) / 2 - widthDeg * 0.53,
+    leftDeg: (minOffsetDeg + maxOffsetDeg) / 2 - widthDeg * FITTED_CENTER_FRACTION,
     widthDeg,
     bottomDeg: 0,
     heightDeg: Math.max(maxElDeg * FITTED_HEIGHT_FACTOR, MIN_FITTED_HEIGHT_DEG),

@@ -1,10 +1,10 @@
-import { MAX_VERTEX_COUNT } from '@/constants/limits';
-import type { SkyPoint } from '@/types/sky';
-
 import { computeSeparationDeg } from './angles';
 import { computeSpanDeg } from './outlineEdges';
 import { combineVectors, convertToSkyPoint, convertToVector } from './vectors';
 import { roundVertex } from './vertexEditing';
+
+import { MAX_VERTEX_COUNT } from '@/constants/limits';
+import type { SkyPoint } from '@/types/sky';
 
 const MAX_DEVIATION_DEG = 0.1;
 

@@ -1,6 +1,6 @@
-import type { GeoPosition } from '@/types/sky';
-
 import { computeSeparationDeg, RAD_PER_DEG } from './angles';
+
+import type { GeoPosition } from '@/types/sky';
 
 const MEAN_EARTH_RADIUS_M = 6_371_000;
 

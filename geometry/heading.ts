@@ -1,6 +1,6 @@
-import type { HeadingReading } from '@/types/heading';
-
 import { normalizeSignedDeg } from './angles';
+
+import type { HeadingReading } from '@/types/heading';
 
 const MAX_CONFIDENT_ACCURACY_DEG = 15;
 

@@ -5,7 +5,7 @@ export type Rect = ScreenPoint & Size;
 
 export interface LabelRequest extends Size {
   anchor: ScreenPoint;
-  /** A required label tries more positions, and may cover markers as a last resort. */
+  /** A required label tries more positions, and as a last resort may cover leaders, then markers. */
   isRequired: boolean;
 }
 
@@ -24,7 +24,7 @@ export interface PlacedLabel<Request> {
   rect: Rect;
 }
 
-/** A direction from the anchor (each component −1 to 1) and the gap to the label's near side. */
+/** A direction from the anchor, in half label sizes, and the gap to the label's near side. */
 type Placement = readonly [directionX: number, directionY: number, gap: number];
 
 const DIRECTIONS = [
@@ -36,8 +36,12 @@ const DIRECTIONS = [
   [0.8, 1],
   [1, 0],
   [-1, 0],
+  [1.3, -1],
+  [-1.3, -1],
+  [1.3, 1],
+  [-1.3, 1],
 ];
-const REQUIRED_PLACEMENTS = [16, 40, 64, 88].flatMap((gap) =>
+const REQUIRED_PLACEMENTS = [16, 28, 40, 52, 64, 88, 112].flatMap((gap) =>
   DIRECTIONS.map(([x, y]): Placement => [x, y, gap]),
 );
 const OPTIONAL_PLACEMENTS: Placement[] = [
@@ -58,7 +62,8 @@ export function layOutLabels<Request extends LabelRequest>(
   input: LabelLayoutInput<Request>,
 ): PlacedLabel<Request>[] {
   const { requests, bounds, markers } = input;
-  const occupiedAreas = [...input.reservedAreas];
+  const labelAreas = [...input.reservedAreas];
+  const labelAndLeaderAreas = [...input.reservedAreas];
   const labels: PlacedLabel<Request>[] = [];
   const labeledAnchors: ScreenPoint[] = [];
 
@@ -66,14 +71,16 @@ export function layOutLabels<Request extends LabelRequest>(
     if (!request.isRequired && isNearAnyPoint(request.anchor, labeledAnchors)) continue;
 
     const rect = request.isRequired
-      ? (findFreeRect(request, REQUIRED_PLACEMENTS, bounds, occupiedAreas, markers) ??
-        findFreeRect(request, REQUIRED_PLACEMENTS, bounds, occupiedAreas, [request.anchor]))
-      : findFreeRect(request, OPTIONAL_PLACEMENTS, bounds, occupiedAreas, markers);
+      ? (findFreeRect(request, REQUIRED_PLACEMENTS, bounds, labelAndLeaderAreas, markers) ??
+        findFreeRect(request, REQUIRED_PLACEMENTS, bounds, labelAreas, markers) ??
+        findFreeRect(request, REQUIRED_PLACEMENTS, bounds, labelAreas, [request.anchor]))
+      : findFreeRect(request, OPTIONAL_PLACEMENTS, bounds, labelAndLeaderAreas, markers);
     if (!rect) continue;
 
     labels.push({ request, rect });
     labeledAnchors.push(request.anchor);
-    occupiedAreas.push(rect, getLeaderArea(request.anchor, rect));
+    labelAreas.push(rect);
+    labelAndLeaderAreas.push(rect, getLeaderArea(request.anchor, rect));
   }
   return labels;
 }

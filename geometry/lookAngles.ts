@@ -1,7 +1,7 @@
+import { DEG_PER_RAD, normalizeSignedDeg, RAD_PER_DEG } from './angles';
+
 import type { GeoPosition } from '@/types/sky';
 import type { LookAngles } from '@/types/slot';
-
-import { DEG_PER_RAD, normalizeSignedDeg, RAD_PER_DEG } from './angles';
 
 // Bound once: an interpreter such as Hermes repeats the lookup of Math on every call.
 const { atan, atan2, cos, sin, sqrt } = Math;

@@ -1,9 +1,9 @@
 import { magneticField, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar';
 
+import { normalizeAzimuthDeg } from './angles';
+
 import type { Settings } from '@/types/settings';
 import type { GeoPosition } from '@/types/sky';
-
-import { normalizeAzimuthDeg } from './angles';
 
 export const MAGNETIC_MODEL_YEARS = { first: MODEL_EPOCH, last: MODEL_VALID_UNTIL - 1 };
 

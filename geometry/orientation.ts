@@ -1,5 +1,3 @@
-import type { MotionSample, Vector3 } from '@/types/heading';
-
 import { clamp, DEG_PER_RAD, normalizeAzimuthDeg } from './angles';
 import {
   combineVectors,
@@ -10,6 +8,8 @@ import {
   convertToVector,
   scaleVector,
 } from './vectors';
+
+import type { MotionSample, Vector3 } from '@/types/heading';
 
 /** What gravity alone determines. */
 export interface Tilt {

@@ -1,6 +1,6 @@
-import type { Outline, OutlineKind, SkyPoint } from '@/types/sky';
-
 import { normalizeAzimuthDeg, normalizeSignedDeg } from './angles';
+
+import type { Outline, OutlineKind, SkyPoint } from '@/types/sky';
 
 /** A straight line on the chart, stored in the direction of increasing azimuth. */
 export interface OutlineEdge {

@@ -1,8 +1,8 @@
-import type { HeadingReading, TrueHeadingSample } from '@/types/heading';
-
 import { normalizeSignedDeg } from './angles';
 import { convertToTrueDeg, type MagneticField } from './magneticField';
 import type { Compass } from './orientation';
+
+import type { HeadingReading, TrueHeadingSample } from '@/types/heading';
 
 const MAX_STRENGTH_ERROR_RATIO = 0.15;
 const MAX_DIP_ERROR_DEG = 10;

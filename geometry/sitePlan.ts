@@ -1,10 +1,10 @@
-import type { Settings } from '@/types/settings';
-import type { Site } from '@/types/site';
-import type { Slot, SlotResult, SlotStatus } from '@/types/slot';
-
 import { normalizeSignedDeg } from './angles';
 import { type ArcCurve, computeArcCurve } from './arcCurve';
 import { computeSlotResults } from './slotResults';
+
+import type { Settings } from '@/types/settings';
+import type { Site } from '@/types/site';
+import type { Slot, SlotResult, SlotStatus } from '@/types/slot';
 
 export interface PlannedSlot extends SlotResult {
   slot: Slot;

@@ -1,6 +1,6 @@
-import type { LookAngles } from '@/types/slot';
-
 import { computeSeparationDeg, normalizeSignedDeg } from './angles';
+
+import type { LookAngles } from '@/types/slot';
 
 export interface SlotPair<Item> {
   first: Item;

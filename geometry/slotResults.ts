@@ -1,10 +1,10 @@
-import type { StatusLimits } from '@/types/settings';
-import type { GeoPosition, Outline } from '@/types/sky';
-import type { LookAngles, Slot, SlotResult, SlotStatus } from '@/types/slot';
-
 import { computeLookAngles } from './lookAngles';
 import { computeBlockedDepthDeg, computeEdgeDistanceDeg } from './obstruction';
 import { buildOutlineEdges, type OutlineEdge } from './outlineEdges';
+
+import type { StatusLimits } from '@/types/settings';
+import type { GeoPosition, Outline } from '@/types/sky';
+import type { LookAngles, Slot, SlotResult, SlotStatus } from '@/types/slot';
 
 interface SlotResultsInput {
   site: GeoPosition;

@@ -1,9 +1,9 @@
 import { getPosition } from 'suncalc';
 
-import type { GeoPosition, SkyPoint } from '@/types/sky';
-
 import { computeSeparationDeg, DEG_PER_RAD, normalizeSignedDeg, RAD_PER_DEG } from './angles';
 import { convertToVector } from './vectors';
+
+import type { GeoPosition, SkyPoint } from '@/types/sky';
 
 export interface TimeRange {
   start: Date;

@@ -1,8 +1,8 @@
-import type { Outline } from '@/types/sky';
-
 import { DEG_PER_RAD, RAD_PER_DEG } from './angles';
 import { insertGreatCircleVertices } from './greatCircle';
 import { roundVertex } from './vertexEditing';
+
+import type { Outline } from '@/types/sky';
 
 // Lengths may be in any one unit, because only their ratios matter. Bearings are true.
 

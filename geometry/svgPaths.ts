@@ -1,6 +1,6 @@
-import type { ChartStatus } from '@/types/slot';
-
 import type { ScreenPoint } from './chartProjection';
+
+import type { ChartStatus } from '@/types/slot';
 
 // Each layer is one SVG path, because every SVG element is a native view on a phone.
 

@@ -1,7 +1,7 @@
+import { DEG_PER_RAD, normalizeAzimuthDeg, RAD_PER_DEG } from './angles';
+
 import type { Vector3 } from '@/types/heading';
 import type { SkyPoint } from '@/types/sky';
-
-import { DEG_PER_RAD, normalizeAzimuthDeg, RAD_PER_DEG } from './angles';
 
 export function computeDotProduct(a: Vector3, b: Vector3): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;

@@ -1,8 +1,8 @@
-import type { SkyPoint } from '@/types/sky';
-
 import { normalizeAzimuthDeg, roundTo } from './angles';
 import { getOffsetDeg } from './chartViewport';
 import { computeSpanDeg } from './outlineEdges';
+
+import type { SkyPoint } from '@/types/sky';
 
 /** The vertices after an edit, and the index of the vertex that was added or moved. */
 export interface VertexEdit {

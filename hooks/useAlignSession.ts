@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useLayoutEffect } from 'react';
 
-import { useStores } from '@/context/StoresContext';
-import { INITIAL_ALIGN_STATE } from '@/stores/alignStore';
-
 import { useConfirmations } from './useConfirmations';
 import { useAlignState } from './useStoreState';
+
+import { useStores } from '@/context/StoresContext';
+import { INITIAL_ALIGN_STATE } from '@/stores/alignStore';
 
 /** Binds the align store to a site for as long as Align is open, and guards an unsaved trace. */
 export function useAlignSession(siteId: string): void {

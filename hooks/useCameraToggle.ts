@@ -1,11 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
-import { useServices } from '@/context/ServicesContext';
-import { useStores } from '@/context/StoresContext';
-
 import { useStableCallback } from './useStableCallback';
 import { useAlignState } from './useStoreState';
+
+import { useServices } from '@/context/ServicesContext';
+import { useStores } from '@/context/StoresContext';
 
 export type CameraProblem = 'denied' | 'blocked' | 'failed';
 

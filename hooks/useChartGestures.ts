@@ -1,10 +1,15 @@
 import { useMemo, useRef } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import {
+  type ComposedGesture,
+  Gesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
+
+import { useStableCallback } from './useStableCallback';
 
 import type { ChartProjection, ScreenPoint } from '@/geometry/chartProjection';
 import { panViewport, type Viewport, zoomViewport } from '@/geometry/chartViewport';
-
-import { useStableCallback } from './useStableCallback';
+import type { SkyPoint } from '@/types/sky';
 
 /** Receives the rest of a drag that began on a handle. */
 export interface Drag {
@@ -30,6 +35,7 @@ export function useChartGestures(
   { onTap, onDragStart }: ChartGestureHandlers,
 ): ComposedGesture {
   const touchDownRef = useRef<ScreenPoint>({ x: 0, y: 0 });
+  const pinchFocusRef = useRef<SkyPoint | null>(null);
   const dragRef = useRef<Drag | null>(null);
   const takesAllDrags = onDragStart !== undefined;
 
@@ -63,12 +69,19 @@ export function useChartGestures(
     dragRef.current = null;
   });
 
-  const handlePinch = useStableCallback(
-    (event: { focalX: number; focalY: number; scaleChange: number }) => {
-      const focus = projection.unprojectPoint({ x: event.focalX, y: event.focalY });
-      updateViewport((viewport) => zoomViewport(viewport, event.scaleChange, focus));
-    },
-  );
+  // The focus is fixed when the second finger lands; the live focal point jumps when one lifts.
+  const handleTouchesDown = useStableCallback(({ allTouches }: GestureTouchEvent) => {
+    const [first, second = first] = allTouches;
+    pinchFocusRef.current = projection.unprojectPoint({
+      x: (first.x + second.x) / 2,
+      y: (first.y + second.y) / 2,
+    });
+  });
+
+  const handlePinch = useStableCallback(({ scaleChange }: { scaleChange: number }) => {
+    const focus = pinchFocusRef.current;
+    if (focus) updateViewport((viewport) => zoomViewport(viewport, scaleChange, focus));
+  });
 
   return useMemo(() => {
     // The handlers call geometry and React state, so they run on the JavaScript thread.
@@ -77,7 +90,11 @@ export function useChartGestures(
       .runOnJS(true)
       .maxDistance(PAGE_SCROLL_THRESHOLD)
       .onStart(handleTap);
-    const pinch = Gesture.Pinch().withTestId('chart-pinch').runOnJS(true).onChange(handlePinch);
+    const pinch = Gesture.Pinch()
+      .withTestId('chart-pinch')
+      .runOnJS(true)
+      .onTouchesDown(handleTouchesDown)
+      .onChange(handlePinch);
     const pan = Gesture.Pan()
       .withTestId('chart-pan')
       .runOnJS(true)
@@ -101,6 +118,7 @@ export function useChartGestures(
     handlePanStart,
     handlePan,
     handlePanEnd,
+    handleTouchesDown,
     handlePinch,
   ]);
 }

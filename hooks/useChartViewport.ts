@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { useStableCallback } from './useStableCallback';
+
 import { createFullSkyViewport, revealPoint, type Viewport } from '@/geometry/chartViewport';
 import type { SkyPoint } from '@/types/sky';
-
-import { useStableCallback } from './useStableCallback';
 
 export type ChartView = 'arc' | 'fullSky';
 

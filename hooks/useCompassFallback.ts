@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
+import { useAlignState } from './useStoreState';
+
 import { useServices } from '@/context/ServicesContext';
 import { useStores } from '@/context/StoresContext';
 import type { CompassProblem } from '@/stores/alignStore';
-
-import { useAlignState } from './useStoreState';
 
 const FIRST_READING_TIMEOUT_MS = 3000;
 

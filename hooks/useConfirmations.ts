@@ -1,10 +1,10 @@
+import { useShowDialog } from './useStoreState';
+
 import { useStores } from '@/context/StoresContext';
 import type { Site } from '@/types/site';
 import type { Slot } from '@/types/slot';
 import { formatCount } from '@/utils/formatNumbers';
 import { formatSlotName } from '@/utils/formatSlots';
-
-import { useShowDialog } from './useStoreState';
 
 interface Confirmations {
   confirmDiscard: (onConfirm: () => void) => void;

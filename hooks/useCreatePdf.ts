@@ -1,6 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 
+import { useSharePdf } from './useSharePdf';
+
 import { useServices } from '@/context/ServicesContext';
 import { useStores } from '@/context/StoresContext';
 import type { Handoff } from '@/pdf/handoff';
@@ -9,8 +11,6 @@ import { getPageFormat } from '@/pdf/pageFormat';
 import type { Site } from '@/types/site';
 import { applyTimeout } from '@/utils/timeout';
 import { showErrorToast, showToast } from '@/utils/toast';
-
-import { useSharePdf } from './useSharePdf';
 
 interface CreatePdfOptions {
   site: Site;

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/context/ServicesContext';
-
 import { useIsScreenActive } from './useIsScreenActive';
+
+import { useServices } from '@/context/ServicesContext';
 
 /** The time, refreshed every intervalMs while the screen is active and as soon as it becomes so. */
 export function useCurrentTime(intervalMs: number): Date {

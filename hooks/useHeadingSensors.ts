@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useStores } from '@/context/StoresContext';
 import type { MagneticField } from '@/geometry/magneticField';
-
 import { NO_SENSOR_VALUES } from '@/stores/alignStore';
 import { createSensorReducer } from '@/stores/sensorReducer';
 import type { TrueHeadingSample } from '@/types/heading';

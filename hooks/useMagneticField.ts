@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
+import { useSettings } from './useStoreState';
+
 import { useServices } from '@/context/ServicesContext';
 import { computeMagneticField, type MagneticField } from '@/geometry/magneticField';
 import type { GeoPosition } from '@/types/sky';
-
-import { useSettings } from './useStoreState';
 
 export function useMagneticField({ lat, lon }: GeoPosition): MagneticField {
   const services = useServices();

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
+import { useStableCallback } from './useStableCallback';
+
 import {
   addOutline,
   createDraft,
@@ -9,8 +11,6 @@ import {
 } from '@/stores/outlineDraft';
 import type { Outline } from '@/types/sky';
 import { showToast } from '@/utils/toast';
-
-import { useStableCallback } from './useStableCallback';
 
 /** Applies a transition to the latest draft. A refusal is shown in a toast. */
 export type EditDraft = (transition: (draft: OutlineDraft) => DraftResult) => void;

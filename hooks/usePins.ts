@@ -1,8 +1,8 @@
+import { useSiteState } from './useStoreState';
+
 import { MAX_PIN_COUNT } from '@/constants/limits';
 import type { Site } from '@/types/site';
 import { attemptWrite, showToast } from '@/utils/toast';
-
-import { useSiteState } from './useStoreState';
 
 interface Pins {
   /** Returns whether the slot is pinned afterwards. */

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { useConfirmations } from './useConfirmations';
+import { useSharePdf } from './useSharePdf';
+
 import { useStores } from '@/context/StoresContext';
 import { getFileName } from '@/pdf/pdfPaths';
 import type { SavedPdf } from '@/stores/pdfArchive';
 import { attemptWrite } from '@/utils/toast';
-
-import { useConfirmations } from './useConfirmations';
-import { useSharePdf } from './useSharePdf';
 
 export interface SavedPdfActions {
   onShare: (pdf: SavedPdf) => void;

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
+import { useSettings, useSlotState } from './useStoreState';
+
 import { computeSitePlan, type SitePlan } from '@/geometry/sitePlan';
 import type { Site } from '@/types/site';
-
-import { useSettings, useSlotState } from './useStoreState';
 
 export function useSitePlan(site: Site): SitePlan {
   const slots = useSlotState((state) => state.slots);

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 
-import { useStores } from '@/context/StoresContext';
-import { computeGroundDistanceM } from '@/geometry/groundDistance';
-import type { Site, SiteDetails } from '@/types/site';
-import { formatDistance, formatInteger } from '@/utils/formatNumbers';
-
 import { useConfirmations } from './useConfirmations';
 import { useScreenNavigation } from './useScreenNavigation';
 import { useShowDialog } from './useStoreState';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+
+import { useStores } from '@/context/StoresContext';
+import { computeGroundDistanceM } from '@/geometry/groundDistance';
+import type { Site, SiteDetails } from '@/types/site';
+import { formatDistance, formatInteger } from '@/utils/formatNumbers';
 
 interface SiteWrites {
   createSite: (details: SiteDetails) => void;

@@ -1,3 +1,7 @@
+import { useArrival } from './useArrival';
+import { usePacedAnnouncement } from './usePacedAnnouncement';
+import { useAlignState } from './useStoreState';
+
 import { roundTo } from '@/geometry/angles';
 import {
   computeTurnDeg,
@@ -8,10 +12,6 @@ import {
 } from '@/geometry/heading';
 import { selectReading } from '@/stores/alignStore';
 import { formatTurn } from '@/utils/formatHeading';
-
-import { useArrival } from './useArrival';
-import { usePacedAnnouncement } from './usePacedAnnouncement';
-import { useAlignState } from './useStoreState';
 
 export interface TurnGuidance {
   text: string;

@@ -2,9 +2,9 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { attemptWrite } from '@/utils/toast';
-
 import { useConfirmations } from './useConfirmations';
+
+import { attemptWrite } from '@/utils/toast';
 
 /** Runs write once and then navigate, unguarded. After a failure the form stays and can retry. */
 type SaveAndLeave = <Result>(

@@ -1,12 +1,12 @@
-import { LOGO_PATHS, LOGO_VIEW_BOX } from '@/constants/logo';
-import { STATUS_LABELS } from '@/constants/statuses';
-import type { PageFormat } from '@/device/services';
-import { PAPER_TOKENS } from '@/styles/colorTokens';
-
 import { buildLegendEntries } from './chartLegend';
 import type { Handoff, HandoffSlot } from './handoff';
 import { buildHandoffCss } from './handoffCss';
 import { html, Markup } from './html';
+
+import { LOGO_PATHS, LOGO_VIEW_BOX } from '@/constants/logo';
+import { STATUS_LABELS } from '@/constants/statuses';
+import type { PageFormat } from '@/device/services';
+import { PAPER_TOKENS } from '@/styles/colorTokens';
 
 /** A second barrier behind escaping: the page can run no script and load nothing but its chart. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";

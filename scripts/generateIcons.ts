@@ -1,11 +1,11 @@
 // Renders the app icons and splash images from constants/logo.ts.
 import { chromium } from '@playwright/test';
 
+import { getLaunchOptions } from './chromium';
+
 import { renderLogo } from '@/pdf/handoffHtml';
 import { LIGHT_CHART_PALETTE } from '@/styles/chartPalettes';
 import { LIGHT_TOKENS } from '@/styles/colorTokens';
-
-import { getLaunchOptions } from './chromium';
 
 const SIZE = 1024;
 const { heading, onFill, accent } = LIGHT_TOKENS;

@@ -1,15 +1,15 @@
 import type { StoreApi } from 'zustand';
 
-import catalog from '@/assets/orbitalSlots.json';
-import { prepareDatabase } from '@/database/prepareDatabase';
-import type { Services } from '@/device/services';
-
 import { type AlignState, createAlignStore } from './alignStore';
 import { createDialogStore, type DialogState } from './dialogStore';
 import { createPdfArchive, type PdfArchive } from './pdfArchive';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createSiteStore, type SiteState } from './siteStore';
 import { createSlotStore, type SlotState } from './slotStore';
+
+import catalog from '@/assets/orbitalSlots.json';
+import { prepareDatabase } from '@/database/prepareDatabase';
+import type { Services } from '@/device/services';
 
 export interface AppStores {
   siteStore: StoreApi<SiteState>;

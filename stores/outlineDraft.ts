@@ -12,7 +12,10 @@ import { parseAngle, type ParsedNumber } from '@/utils/parseNumber';
 export type VertexAxis = keyof SkyPoint;
 
 /** Text that the user typed into a row, which may not be a valid angle. */
-export type TypedTexts = Partial<Record<VertexAxis, string>>;
+export interface TypedTexts extends Partial<Record<VertexAxis, string>> {
+  /** The vertex before typing began. Invalid text restores it, so "95" does not leave 9 behind. */
+  originalVertex?: SkyPoint;
+}
 
 interface Snapshot {
   /** Never empty. An outline may have too few vertices while it is being drawn. */
@@ -170,11 +173,15 @@ export function typeIntoRow(
   text: string,
 ): OutlineDraft {
   const vertices = [...getActiveOutline(draft).vertices];
-  const texts = { ...draft.typedRows[rowIndex], [axis]: text };
+  const texts = {
+    ...(draft.typedRows[rowIndex] ?? { originalVertex: vertices[rowIndex] }),
+    [axis]: text,
+  };
   const isFirstKeystroke = !(rowIndex in draft.typedRows);
   const vertex = parseRow(texts, vertices[rowIndex]);
   const completesNewRow = vertex !== null && rowIndex === vertices.length;
-  if (vertex) vertices[rowIndex] = vertex;
+  const shownVertex = vertex ?? texts.originalVertex;
+  if (shownVertex) vertices[rowIndex] = shownVertex;
 
   return {
     ...draft,

@@ -1,10 +1,10 @@
+import type { AlignState } from './alignStore';
+
 import { convertToTrueDeg, type MagneticField } from '@/geometry/magneticField';
 import { createHeadingFilter, createOrientationFilter } from '@/geometry/orientation';
 import { computeSensorReading } from '@/geometry/sensorReading';
 import { computeLength } from '@/geometry/vectors';
 import type { MotionSample, TrueHeadingSample } from '@/types/heading';
-
-import type { AlignState } from './alignStore';
 
 interface SensorInput {
   motion: MotionSample;

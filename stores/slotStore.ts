@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { SiteState } from './siteStore';
+
 import { MAX_USER_SLOT_COUNT } from '@/constants/limits';
 import { deleteSlotPins } from '@/database/pinRepository';
 import * as slotRepository from '@/database/slotRepository';
 import { runTransaction } from '@/database/transaction';
 import type { DatabaseConnection, Services } from '@/device/services';
 import type { Slot, SlotDetails } from '@/types/slot';
-
-import type { SiteState } from './siteStore';
 
 export const TOO_MANY_USER_SLOTS = `You can add up to ${MAX_USER_SLOT_COUNT} slots of your own`;
 
@@ -59,8 +59,12 @@ export function createSlotStore(
       updateSlot: (slotId, details) =>
         commitSlots(() => slotRepository.updateUserSlot(database, slotId, details)),
 
-      deleteSlot: (slotId) =>
-        commitRemoval(slotId, () => slotRepository.deleteUserSlot(database, slotId)),
+      deleteSlot(slotId) {
+        if (get().slots.some((slot) => slot.id === slotId && slot.builtIn)) {
+          throw new Error(`Slot ${slotId} is built-in, so it can be hidden but not deleted`);
+        }
+        commitRemoval(slotId, () => slotRepository.deleteUserSlot(database, slotId));
+      },
 
       hideSlot: (slotId) =>
         commitRemoval(slotId, () => slotRepository.updateSlotHidden(database, slotId, true)),

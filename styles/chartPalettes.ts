@@ -1,6 +1,6 @@
-import type { ChartStatus } from '@/types/slot';
-
 import { DARK_TOKENS, LIGHT_TOKENS } from './colorTokens';
+
+import type { ChartStatus } from '@/types/slot';
 
 export interface ChartPalette {
   /** Top to bottom. */

@@ -7,6 +7,7 @@ export const CARD_RADIUS = 16;
 export const ROW_RADIUS = 12;
 export const PILL_RADIUS = 999;
 export const TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 58;
 /** How far from a chart marker a touch still selects it. */
 export const FINGER_REACH = 26;
 /** On a tablet the content is a centered column of this width. */

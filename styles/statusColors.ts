@@ -1,6 +1,6 @@
-import type { SlotStatus } from '@/types/slot';
-
 import type { ColorName } from './colorTokens';
+
+import type { SlotStatus } from '@/types/slot';
 
 export const STATUS_COLORS: Record<SlotStatus, { foreground: ColorName; background: ColorName }> = {
   clear: { foreground: 'clear', background: 'clearTint' },

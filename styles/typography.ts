@@ -18,7 +18,7 @@ export const TEXT_STYLES = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionBold: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
-  mono: { fontFamily: FONTS.mono, fontSize: 12, lineHeight: 18 },
+  mono: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,9 +1,9 @@
+import { findCompassPoint } from './formatNumbers';
+import { estimateTextWidth, LABEL_FONT_SIZE } from './slotLabels';
+
 import type { ChartProjection } from '@/geometry/chartProjection';
 import type { Tick } from '@/geometry/chartTicks';
 import type { Rect } from '@/geometry/labelLayout';
-
-import { findCompassPoint } from './formatNumbers';
-import { estimateTextWidth, LABEL_FONT_SIZE } from './slotLabels';
 
 /** The height of the azimuth band under the plot. */
 export const AXIS_HEIGHT = 24;

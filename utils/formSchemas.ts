@@ -1,11 +1,11 @@
 import { z } from 'zod/mini';
 
-import { MAX_NOTE_LENGTH, MAX_SITE_NAME_LENGTH, MAX_SLOT_LABEL_LENGTH } from '@/constants/limits';
-
 import { formatInteger } from './formatNumbers';
 import { type Axis, parseCoordinatePair } from './parseCoordinate';
 import { parseSignedInput, type SignedInput } from './signedInput';
 import { countCharacters } from './text';
+
+import { MAX_NOTE_LENGTH, MAX_SITE_NAME_LENGTH, MAX_SLOT_LABEL_LENGTH } from '@/constants/limits';
 
 function limitLength(maxLength: number): z.core.$ZodCheck<string> {
   return z.refine(

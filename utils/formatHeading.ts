@@ -1,7 +1,7 @@
+import { formatAngle } from './formatNumbers';
+
 import type { MagneticField } from '@/geometry/magneticField';
 import type { HeadingReading } from '@/types/heading';
-
-import { formatAngle } from './formatNumbers';
 
 /** "turn 12° right". */
 export function formatTurn(turnDeg: number): string {

@@ -1,7 +1,7 @@
+import { formatAngle } from './formatNumbers';
+
 import { roundTo } from '@/geometry/angles';
 import { isNearEquator } from '@/geometry/lookAngles';
-
-import { formatAngle } from './formatNumbers';
 
 // Calculators disagree on the sign of skew, so it is always shown as a magnitude and a direction.
 

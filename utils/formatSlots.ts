@@ -1,11 +1,11 @@
+import { formatAngle, formatAzimuth, formatDistance, formatEastWest } from './formatNumbers';
+import { formatSkew } from './formatSkew';
+import { truncateText } from './text';
+
 import { convertToMagneticDeg, type MagneticField } from '@/geometry/magneticField';
 import { isAboveHorizon, type PlannedSlot, type SitePlan } from '@/geometry/sitePlan';
 import { computeClearance } from '@/geometry/slotResults';
 import type { SlotDetails } from '@/types/slot';
-
-import { formatAngle, formatAzimuth, formatDistance, formatEastWest } from './formatNumbers';
-import { formatSkew } from './formatSkew';
-import { truncateText } from './text';
 
 const MAX_SHORT_LABEL_LENGTH = 14;
 

@@ -1,7 +1,7 @@
+import { formatDeclination } from './formatSlots';
+
 import type { MagneticField } from '@/geometry/magneticField';
 import type { HeadingReading } from '@/types/heading';
-
-import { formatDeclination } from './formatSlots';
 
 const MANUAL_HELP =
   'You type the heading, so it is as accurate as whatever you read it from. If that is a hand compass, turn on “From a hand compass”.';

@@ -1,6 +1,6 @@
-import type { Site } from '@/types/site';
-
 import { createSearchTextGetter, normalizeSearchText } from './text';
+
+import type { Site } from '@/types/site';
 
 const getSearchText = createSearchTextGetter((site: Site) => [site.name, site.note]);
 

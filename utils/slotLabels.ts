@@ -1,3 +1,6 @@
+import { formatEastWest } from './formatNumbers';
+import { formatSlotName, shortenSlotLabel } from './formatSlots';
+
 import type { Size } from '@/geometry/chartProjection';
 import type { SlotMarker } from '@/geometry/chartScene';
 import {
@@ -6,9 +9,6 @@ import {
   type PlacedLabel,
   type Rect,
 } from '@/geometry/labelLayout';
-
-import { formatEastWest } from './formatNumbers';
-import { formatSlotName, shortenSlotLabel } from './formatSlots';
 
 export const LABEL_FONT_SIZE = 11;
 

@@ -1,9 +1,9 @@
-import { roundTo } from '@/geometry/angles';
-import type { CatalogSlot } from '@/types/slot';
-
 import { parseCoordinate } from './parseCoordinate';
 import { findTypedDirection } from './signedInput';
 import { createSearchTextGetter, normalizeSearchText } from './text';
+
+import { roundTo } from '@/geometry/angles';
+import type { CatalogSlot } from '@/types/slot';
 
 type SlotPredicate = (slot: CatalogSlot) => boolean;
 
@@ -28,11 +28,10 @@ function createLongitudePredicate(text: string): SlotPredicate {
 function createWordPredicate(word: string): SlotPredicate {
   const searchWord = normalizeSearchText(word);
   const matchesLongitude = createLongitudePredicate(word);
-  // Without its separator "11.9" would match the label "DISH 119".
-  const isDecimal = /^-?\d+[.,]\d/.test(word);
+  // As search text, "11.9" would match the label "DISH 119" and "7W" would match "117 West".
+  const isLongitudeOnly = /^-?\d+([.,]\d|°?[ew]$)/i.test(word);
   return (slot) =>
-    matchesLongitude(slot) ||
-    (isDecimal ? slot.label.includes(word) : getSearchText(slot).includes(searchWord));
+    matchesLongitude(slot) || (!isLongitudeOnly && getSearchText(slot).includes(searchWord));
 }
 
 /** Matches a query against the label, the services and the longitude. Every word must match. */

@@ -10,7 +10,6 @@ import { Screen } from '@/components/common/Screen';
 import { MenuButton, ScreenHeader } from '@/components/common/ScreenHeader';
 import { SearchField } from '@/components/common/SearchField';
 import { type Segment, SegmentedControl } from '@/components/common/SegmentedControl';
-
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useSlotState } from '@/hooks/useStoreState';
 import { canAddUserSlot, TOO_MANY_USER_SLOTS } from '@/stores/slotStore';

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HeadingBadge } from './HeadingBadge';
+import { TraceActions } from './TraceActions';
+
 import { Button, ButtonRow } from '@/components/common/Button';
 import { useStores } from '@/context/StoresContext';
 import type { MagneticField } from '@/geometry/magneticField';
@@ -8,9 +11,6 @@ import { useAlignState } from '@/hooks/useStoreState';
 import type { AlignState } from '@/stores/alignStore';
 import { layout } from '@/styles/layout';
 import type { Site } from '@/types/site';
-
-import { HeadingBadge } from './HeadingBadge';
-import { TraceActions } from './TraceActions';
 
 interface AlignFooterProps {
   site: Site;

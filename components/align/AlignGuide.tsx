@@ -1,5 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { AlignFooter } from './AlignFooter';
+import { CameraNotice, TargetNotice } from './AlignNotices';
+import { AzimuthStep } from './AzimuthStep';
+import { CameraStep } from './CameraStep';
+import { ElevationStep } from './ElevationStep';
+import { SkewStep } from './SkewStep';
+import { TargetPills } from './TargetPills';
+
 import { Caption } from '@/components/common/AppText';
 import { DeclinationNotice } from '@/components/common/DeclinationNotice';
 import { LinkButton } from '@/components/common/LinkButton';
@@ -14,14 +22,6 @@ import { useCompassFallback } from '@/hooks/useCompassFallback';
 import { useHeadingSensors } from '@/hooks/useHeadingSensors';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useMagneticField } from '@/hooks/useMagneticField';
-
-import { AlignFooter } from './AlignFooter';
-import { CameraNotice, TargetNotice } from './AlignNotices';
-import { AzimuthStep } from './AzimuthStep';
-import { CameraStep } from './CameraStep';
-import { ElevationStep } from './ElevationStep';
-import { SkewStep } from './SkewStep';
-import { TargetPills } from './TargetPills';
 
 type Step = 'azimuth' | 'elevation' | 'skew';
 

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { AlignProps } from './alignProps';
+
 import { Notice } from '@/components/common/Notice';
 import { useServices } from '@/context/ServicesContext';
 import type { CameraProblem } from '@/hooks/useCameraToggle';
@@ -7,8 +9,6 @@ import { useAlignState } from '@/hooks/useStoreState';
 import type { CompassProblem } from '@/stores/alignStore';
 import type { SlotStatus } from '@/types/slot';
 import { describeStatus } from '@/utils/formatSlots';
-
-import type { AlignProps } from './alignProps';
 
 const TARGET_TITLES: Record<Exclude<SlotStatus, 'clear'>, string> = {
   marginal: 'This target is marginal',

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText, Heading } from '@/components/common/AppText';
-import { Card, Divider } from '@/components/common/Card';
-import { HoldPhoneDrawing } from '@/components/drawings/AlignDrawings';
-import { useAlignState } from '@/hooks/useStoreState';
-
 import { CompassNotice } from './AlignNotices';
 import type { AlignProps } from './alignProps';
 import { CompassDial } from './CompassDial';
@@ -13,6 +8,11 @@ import { ManualHeadingForm } from './ManualHeadingForm';
 import { SunCheckCard } from './SunCheckCard';
 import { TargetFigures } from './TargetFigures';
 import { TurnInstruction } from './TurnInstruction';
+
+import { AppText, Heading } from '@/components/common/AppText';
+import { Card, Divider } from '@/components/common/Card';
+import { HoldPhoneDrawing } from '@/components/drawings/AlignDrawings';
+import { useAlignState } from '@/hooks/useStoreState';
 
 export function AzimuthStep(props: AlignProps): ReactElement {
   const { plan, target, field } = props;

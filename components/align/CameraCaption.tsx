@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ARRIVAL_ADVICE } from './TurnInstruction';
+
 import { AppText } from '@/components/common/AppText';
 import { useChartPalette } from '@/context/ColorTokensContext';
 import type { MagneticField } from '@/geometry/magneticField';
@@ -8,8 +10,6 @@ import { useAlignState } from '@/hooks/useStoreState';
 import { useTurnGuidance } from '@/hooks/useTurnGuidance';
 import { selectCameraPose, selectSourceText } from '@/stores/alignStore';
 import { formatAngle, formatHeading } from '@/utils/formatNumbers';
-
-import { ARRIVAL_ADVICE } from './TurnInstruction';
 
 /** The heights of the two plates at normal text size, which the overlay keeps clear. */
 export const CAPTION_HEIGHTS = { top: 54, bottom: 28 };

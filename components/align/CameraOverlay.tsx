@@ -2,6 +2,9 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { AlignProps } from './alignProps';
+import { CAPTION_HEIGHTS } from './CameraCaption';
+
 import { LabelLayer } from '@/components/chart/LabelLayer';
 import { MarkerLayer } from '@/components/chart/MarkerLayer';
 import { ObstructionLayer } from '@/components/chart/ObstructionLayer';
@@ -23,9 +26,6 @@ import { selectCameraPose } from '@/stores/alignStore';
 import { CAMERA_CHART_PALETTE as palette } from '@/styles/chartPalettes';
 import { layout } from '@/styles/layout';
 import { layOutSlotLabels } from '@/utils/slotLabels';
-
-import type { AlignProps } from './alignProps';
-import { CAPTION_HEIGHTS } from './CameraCaption';
 
 interface SkyLayersProps {
   scene: CameraScene;

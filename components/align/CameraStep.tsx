@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { useChartPalette } from '@/context/ColorTokensContext';
-import { useContentWidth } from '@/hooks/useContentWidth';
-import { useAlignState } from '@/hooks/useStoreState';
-
 import { CompassNotice } from './AlignNotices';
 import type { AlignProps } from './alignProps';
 import { CameraCaption } from './CameraCaption';
@@ -14,6 +9,11 @@ import { CameraPreview } from './CameraPreview';
 import { ManualHeadingForm } from './ManualHeadingForm';
 import { TargetFigures } from './TargetFigures';
 import { TraceCard } from './TraceCard';
+
+import { Card } from '@/components/common/Card';
+import { useChartPalette } from '@/context/ColorTokensContext';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { useAlignState } from '@/hooks/useStoreState';
 
 interface CameraStepProps extends AlignProps {
   /** The preview is unmounted, which stops the camera, while this is false. */

@@ -1,5 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
+import type { AlignProps } from './alignProps';
+import { DishForm } from './DishForm';
+import { TiltInstruction } from './TiltInstruction';
+
 import { AppText, Caption } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card, Divider } from '@/components/common/Card';
@@ -11,16 +15,12 @@ import { computeFaceAngleDeg } from '@/geometry/dishFace';
 import type { Dish } from '@/types/site';
 import { formatAngle } from '@/utils/formatNumbers';
 
-import type { AlignProps } from './alignProps';
-import { DishForm } from './DishForm';
-import { TiltInstruction } from './TiltInstruction';
-
 const PLUMB_STEP = 'Check that the mast is plumb.';
 const PEAK_STEP = 'Peak on the receiver’s signal meter, then tighten.';
 const FACE_STEPS = [
   PLUMB_STEP,
   'Hold a straightedge from the top rim to the bottom rim.',
-  'Put the phone’s back on it, screen towards the satellite. It vibrates at the right angle.',
+  'Put the phone’s back on it, screen towards the satellite. It vibrates when the angle is set.',
   PEAK_STEP,
 ];
 const BRACKET_STEPS = [

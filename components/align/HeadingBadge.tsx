@@ -11,7 +11,6 @@ import type { MagneticField } from '@/geometry/magneticField';
 import { useAlignState, useShowDialog } from '@/hooks/useStoreState';
 import { selectReading, selectSourceText } from '@/stores/alignStore';
 import { layout } from '@/styles/layout';
-
 import { explainHeadingSource } from '@/utils/headingHelp';
 
 export function HeadingBadge({ field }: { field: MagneticField }): ReactElement {

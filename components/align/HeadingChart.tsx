@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { AlignProps } from './alignProps';
+
 import { SkyPicture } from '@/components/chart/SkyPicture';
 import { Card } from '@/components/common/Card';
 import { useChartPalette } from '@/context/ColorTokensContext';
@@ -10,8 +12,6 @@ import { getChartSlots } from '@/geometry/sitePlan';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useAlignState } from '@/hooks/useStoreState';
 import { selectHeadingDeg } from '@/stores/alignStore';
-
-import type { AlignProps } from './alignProps';
 
 const PLOT_SIZE = { height: 92, paddingTop: 10 };
 
@@ -24,7 +24,6 @@ function HeadingCursor({ projection }: { projection: ChartProjection }): ReactEl
   if (x === null) return null;
   return (
     <View
-      testID="heading-cursor"
       style={[styles.cursor, { backgroundColor: palette.line, transform: [{ translateX: x }] }]}
     />
   );

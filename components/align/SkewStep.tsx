@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { AlignProps } from './alignProps';
+
 import { AppText, Caption } from '@/components/common/AppText';
 import { Card, Divider } from '@/components/common/Card';
 import { StepList } from '@/components/common/StepList';
 import { SkewDrawing } from '@/components/drawings/SkewDrawing';
 import { SKEW_CAVEAT } from '@/constants/messages';
 import { describeSkewViewpoint, formatSkew } from '@/utils/formatSkew';
-
-import type { AlignProps } from './alignProps';
 
 const STEPS = [
   'Stand behind the dish, looking towards the satellite.',

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { AlignProps } from './alignProps';
+import { ShadowCorrection } from './ShadowCorrection';
+
 import { AppText, Caption } from '@/components/common/AppText';
 import { Card, Divider } from '@/components/common/Card';
 import { NavigationRow } from '@/components/common/NavigationRow';
@@ -12,9 +15,6 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { CARD_PADDING, layout } from '@/styles/layout';
 import { describeShadowBearing } from '@/utils/formatHeading';
 import { formatAzimuth } from '@/utils/formatNumbers';
-
-import type { AlignProps } from './alignProps';
-import { ShadowCorrection } from './ShadowCorrection';
 
 /** Below 70° the sun's azimuth changes by less than 0.2° in this time. */
 const CLOCK_INTERVAL_MS = 15_000;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { AlignProps } from './alignProps';
+
 import { Figure, FigureRow } from '@/components/common/Figure';
 import { formatSkew } from '@/utils/formatSkew';
 import { describeCompassBearing, formatSlotValues } from '@/utils/formatSlots';
-
-import type { AlignProps } from './alignProps';
 
 export function TargetFigures({ plan, target, field }: AlignProps): ReactElement {
   const values = formatSlotValues(target, plan.site.lat);

@@ -2,6 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { ArcLayer } from './ArcLayer';
+import { AxisLayer, GridLayer } from './AxisLayers';
+import { LabelLayer } from './LabelLayer';
+import { MarkerLayer } from './MarkerLayer';
+import { ObstructionLayer } from './ObstructionLayer';
+import { SkyBackground } from './SkyBackground';
+
 import { CHART_STATUSES } from '@/constants/statuses';
 import type { ChartProjection } from '@/geometry/chartProjection';
 import { type ChartScene, projectSlots } from '@/geometry/chartScene';
@@ -12,13 +19,6 @@ import { countByStatus } from '@/geometry/sitePlan';
 import type { ChartPalette } from '@/styles/chartPalettes';
 import { AXIS_HEIGHT, layOutAzimuthLabels, layOutElevationLabels } from '@/utils/axisLabels';
 import { layOutSlotLabels } from '@/utils/slotLabels';
-
-import { ArcLayer } from './ArcLayer';
-import { AxisLayer, GridLayer } from './AxisLayers';
-import { LabelLayer } from './LabelLayer';
-import { MarkerLayer } from './MarkerLayer';
-import { ObstructionLayer } from './ObstructionLayer';
-import { SkyBackground } from './SkyBackground';
 
 export interface ArcChartProps {
   scene: ChartScene;
@@ -36,7 +36,7 @@ export interface ArcChartProps {
 
 /** Markers shrink as the view widens, so that neighbors stay apart. */
 function getMarkerRadius({ pixelsPerAzDeg }: ChartProjection): number {
-  return pixelsPerAzDeg < 1.6 ? 3.5 : 4.5;
+  return pixelsPerAzDeg < 1.6 ? 3.6 : 4.6;
 }
 
 function describeScene({ slots }: ChartScene): string {

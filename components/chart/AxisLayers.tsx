@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Line, Path, Rect } from 'react-native-svg';
 
+import { ChartText } from './ChartText';
+
 import type { ChartProjection } from '@/geometry/chartProjection';
 import type { Tick } from '@/geometry/chartTicks';
 import type { ChartPalette } from '@/styles/chartPalettes';
 import { type AxisLabel, AXIS_HEIGHT } from '@/utils/axisLabels';
-
-import { ChartText } from './ChartText';
 
 interface LayerProps {
   projection: ChartProjection;

@@ -2,6 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { ArcChart, type ArcChartProps } from './ArcChart';
+import { OverviewStrip } from './OverviewStrip';
+import { VIEW_SWITCH_SIZE, ViewSwitch } from './ViewSwitch';
+
 import { useChartPalette } from '@/context/ColorTokensContext';
 import { findNearestArcPoint } from '@/geometry/arcCurve';
 import { type ChartProjection, createChartProjection } from '@/geometry/chartProjection';
@@ -17,10 +21,6 @@ import { useChartViewport } from '@/hooks/useChartViewport';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { SkyPoint } from '@/types/sky';
-
-import { ArcChart, type ArcChartProps } from './ArcChart';
-import { OverviewStrip } from './OverviewStrip';
-import { VIEW_SWITCH_SIZE, ViewSwitch } from './ViewSwitch';
 
 interface InteractiveChartProps
   extends

@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
+import { ChartText } from './ChartText';
+
 import { getLeaderEnd } from '@/geometry/labelLayout';
 import { buildPolylinePath } from '@/geometry/svgPaths';
 import type { ChartPalette } from '@/styles/chartPalettes';
 import type { SlotLabel } from '@/utils/slotLabels';
-
-import { ChartText } from './ChartText';
 
 interface LabelLayerProps {
   labels: readonly SlotLabel[];

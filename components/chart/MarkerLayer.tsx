@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { CHART_STATUSES } from '@/constants/statuses';
@@ -22,20 +22,21 @@ export function MarkerLayer({
 }: MarkerLayerProps): ReactElement {
   const pinnedMarkers = markers.filter(({ planned }) => planned.isPinned);
   const selectedMarkers = markers.filter(({ planned }) => planned.slotId === selectedSlotId);
-  const lineWidth = radius / 2.2;
+  const lineWidth = radius / 2.4;
 
   return (
     <>
       {CHART_STATUSES.map((status) => {
         const centers = markers.filter(({ planned }) => planned.status === status);
-        const isHollow = status === 'blocked';
-        return centers.length === 0 ? null : (
-          <Path
-            key={status}
-            d={buildMarkersPath(status, centers, isHollow ? radius - lineWidth / 2 : radius)}
-            strokeWidth={isHollow ? lineWidth : lineWidth / 2}
-            {...palette.markers[status]}
-          />
+        if (centers.length === 0) return null;
+        // All outlines go under all fills, so markers 0.1° apart merge and do not cross-hatch.
+        const { fill, stroke } = palette.markers[status];
+        const outlineWidth = status === 'blocked' ? lineWidth : lineWidth / 2;
+        return (
+          <Fragment key={status}>
+            <Path d={buildMarkersPath(status, centers, radius)} fill={stroke} />
+            <Path d={buildMarkersPath(status, centers, radius - outlineWidth)} fill={fill} />
+          </Fragment>
         );
       })}
       {pinnedMarkers.length > 0 && (

@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
+import { ChartText } from './ChartText';
+import { SkyPicture } from './SkyPicture';
+
 import { IconButton } from '@/components/common/IconButton';
 import { useChartPalette } from '@/context/ColorTokensContext';
 import { normalizeAzimuthDeg } from '@/geometry/angles';
@@ -11,9 +14,6 @@ import type { ChartScene } from '@/geometry/chartScene';
 import { createFullSkyViewport, type Viewport } from '@/geometry/chartViewport';
 import { layout, TOUCH_TARGET } from '@/styles/layout';
 import { findCompassPoint } from '@/utils/formatNumbers';
-
-import { ChartText } from './ChartText';
-import { SkyPicture } from './SkyPicture';
 
 interface OverviewStripProps {
   scene: ChartScene;

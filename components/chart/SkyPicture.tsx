@@ -2,15 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { useChartPalette } from '@/context/ColorTokensContext';
-import type { ChartProjection } from '@/geometry/chartProjection';
-import { type ChartScene, projectSlots } from '@/geometry/chartScene';
-import { buildObstructionPaths } from '@/geometry/obstructionPaths';
-
 import { ArcLayer } from './ArcLayer';
 import { MarkerLayer } from './MarkerLayer';
 import { ObstructionLayer } from './ObstructionLayer';
 import { SkyBackground } from './SkyBackground';
+
+import { useChartPalette } from '@/context/ColorTokensContext';
+import type { ChartProjection } from '@/geometry/chartProjection';
+import { type ChartScene, projectSlots } from '@/geometry/chartScene';
+import { buildObstructionPaths } from '@/geometry/obstructionPaths';
 
 interface SkyPictureProps {
   scene: ChartScene;
@@ -28,7 +28,7 @@ export const SkyPicture = memo(function SkyPicture(props: SkyPictureProps): Reac
   const markers = hidesMarkers ? [] : projectSlots(scene.slots, projection);
 
   return (
-    <View aria-hidden>
+    <View aria-hidden testID="sky-picture">
       <SkyBackground palette={palette} />
       <View>
         <Svg width={projection.width} height={projection.height}>

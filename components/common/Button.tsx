@@ -8,13 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useColorTokens } from '@/context/ColorTokensContext';
-import type { ColorName } from '@/styles/colorTokens';
-import { layout, ROW_RADIUS } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+import { useColorTokens } from '@/context/ColorTokensContext';
+import type { ColorName } from '@/styles/colorTokens';
+import { layout, ROW_RADIUS } from '@/styles/layout';
 
 export interface Action {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { useColorTokens } from '@/context/ColorTokensContext';
-import { layout } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+import { useColorTokens } from '@/context/ColorTokensContext';
+import { layout } from '@/styles/layout';
 
 interface ChoicePillProps {
   title: string;

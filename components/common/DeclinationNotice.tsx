@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from './Notice';
+
 import { MAGNETIC_MODEL_EXPIRED } from '@/constants/messages';
 import type { MagneticField } from '@/geometry/magneticField';
-
-import { Notice } from './Notice';
 
 /** Renders only once the magnetic model is being extrapolated. */
 export function DeclinationNotice({ field }: { field: MagneticField }): ReactElement | null {

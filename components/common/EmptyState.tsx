@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColorTokens } from '@/context/ColorTokensContext';
-import { layout, PILL_RADIUS } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import { type Action, Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+
+import { useColorTokens } from '@/context/ColorTokensContext';
+import { layout, PILL_RADIUS } from '@/styles/layout';
 
 export interface EmptyStateProps {
   /** A picture across the top of the card. */

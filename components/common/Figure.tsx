@@ -7,16 +7,18 @@ interface FigureProps {
   label: string;
   value: string;
   detail?: string;
+  /** For the main result of a screen. */
+  isLarge?: boolean;
 }
 
 /** A captioned number. */
-export function Figure({ label, value, detail }: FigureProps): ReactElement {
+export function Figure({ label, value, detail, isLarge }: FigureProps): ReactElement {
   return (
     <View accessible style={styles.figure}>
       <AppText variant="label" color="secondaryText" isCentered>
         {label}
       </AppText>
-      <AppText variant="title" color="heading" isCentered>
+      <AppText variant={isLarge ? 'display' : 'title'} color="heading" isCentered>
         {value}
       </AppText>
       {detail ? <Caption isCentered>{detail}</Caption> : null}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { SwitchRow } from './SwitchRow';
+
 import type { MagneticField } from '@/geometry/magneticField';
 import { formatDeclination } from '@/utils/formatSlots';
-
-import { SwitchRow } from './SwitchRow';
 
 interface HandCompassSwitchProps {
   field: MagneticField;

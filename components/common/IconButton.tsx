@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '@/styles/colorTokens';
-import { layout } from '@/styles/layout';
-
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+import type { ColorName } from '@/styles/colorTokens';
+import { layout } from '@/styles/layout';
 
 interface IconButtonProps extends Required<Action> {
   color?: ColorName;

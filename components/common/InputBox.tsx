@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from './AppText';
+
 import { useColorTokens } from '@/context/ColorTokensContext';
 import { ROW_RADIUS, TOUCH_TARGET } from '@/styles/layout';
 import { FONTS } from '@/styles/typography';
-
-import { MAX_FONT_SCALE } from './AppText';
 
 export interface InputBoxProps extends TextInputProps {
   /** What a screen reader announces. */

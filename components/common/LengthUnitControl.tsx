@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { type Segment, SegmentedControl } from './SegmentedControl';
+
 import { useSettings } from '@/hooks/useStoreState';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import type { LengthUnit } from '@/types/settings';
-
-import { type Segment, SegmentedControl } from './SegmentedControl';
 
 const SEGMENTS: Segment<LengthUnit>[] = [
   { value: 'm', label: 'Metres' },

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '@/styles/colorTokens';
-import { layout } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+import type { ColorName } from '@/styles/colorTokens';
+import { layout } from '@/styles/layout';
 
 interface LinkButtonProps extends Action {
   color?: ColorName;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useColorTokens } from '@/context/ColorTokensContext';
-import { layout, PILL_RADIUS } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+import { useColorTokens } from '@/context/ColorTokensContext';
+import { layout, PILL_RADIUS } from '@/styles/layout';
 
 /** A tinted pill that opens a tool, for a wrapping row on a card. */
 export function LinkTile({ label, icon, onPress }: Required<Action>): ReactElement {

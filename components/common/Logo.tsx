@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { AppText } from './AppText';
+
 import { LOGO_PATHS, LOGO_VIEW_BOX } from '@/constants/logo';
 import { useColorTokens } from '@/context/ColorTokensContext';
 import type { ColorName } from '@/styles/colorTokens';
 import { layout } from '@/styles/layout';
-
-import { AppText } from './AppText';
 
 export function Logo({
   color = 'heading',

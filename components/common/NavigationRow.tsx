@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_PADDING, layout } from '@/styles/layout';
-
 import { AppText, Caption } from './AppText';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+import { CARD_PADDING, layout } from '@/styles/layout';
 
 interface NavigationRowProps extends Required<Action> {
   detail: string;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from './AppText';
+import { TextField, type TextFieldProps } from './TextField';
+
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { layout } from '@/styles/layout';
 import { formatInteger } from '@/utils/formatNumbers';
 import { countCharacters } from '@/utils/text';
-
-import { Caption } from './AppText';
-import { TextField, type TextFieldProps } from './TextField';
 
 type NoteFieldProps = Omit<TextFieldProps, 'label'> & { value: string };
 

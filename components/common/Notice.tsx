@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColorTokens } from '@/context/ColorTokensContext';
-import type { ColorName } from '@/styles/colorTokens';
-import { layout, ROW_RADIUS } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { LinkButton } from './LinkButton';
+
+import { useColorTokens } from '@/context/ColorTokensContext';
+import type { ColorName } from '@/styles/colorTokens';
+import { layout, ROW_RADIUS } from '@/styles/layout';
 
 type Tone = 'info' | 'warning' | 'danger';
 

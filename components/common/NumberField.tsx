@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ParsedNumber } from '@/utils/parseNumber';
-
 import { TextField, type TextFieldProps } from './TextField';
+
+import type { ParsedNumber } from '@/utils/parseNumber';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'errorMessage'> {
   value: string;

@@ -3,11 +3,11 @@ import { DrawerActions } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { layout, PAGE_PADDING } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { HEADER_HEIGHT, layout, PAGE_PADDING } from '@/styles/layout';
 
 interface ScreenHeaderProps {
   title: string;
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 58,
+    minHeight: HEADER_HEIGHT,
     paddingLeft: 6,
     paddingRight: PAGE_PADDING,
   },

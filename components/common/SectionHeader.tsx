@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '@/styles/layout';
-
 import { Heading } from './AppText';
 import type { Action } from './Button';
 import { LinkButton } from './LinkButton';
+
+import { layout } from '@/styles/layout';
 
 export function SectionHeader({ title, action }: { title: string; action?: Action }): ReactElement {
   return (

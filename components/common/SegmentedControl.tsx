@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
 import { useColorTokens } from '@/context/ColorTokensContext';
 import type { ColorName } from '@/styles/colorTokens';
 import { layout, ROW_RADIUS } from '@/styles/layout';
-
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 
 export interface Segment<Value> {
   value: Value;

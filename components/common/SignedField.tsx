@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { Axis } from '@/utils/parseCoordinate';
-import { isInputNegative, setInputDirection, type SignedInput } from '@/utils/signedInput';
-
 import { type Segment, SegmentedControl } from './SegmentedControl';
 import { TextField, type TextFieldProps } from './TextField';
+
+import type { Axis } from '@/utils/parseCoordinate';
+import { isInputNegative, setInputDirection, type SignedInput } from '@/utils/signedInput';
 
 interface SignedFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
   axis: Axis;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
+import { NotFoundScreen } from './NotFoundScreen';
+
 import {
   findPlannedSlot,
   isAboveHorizon,
@@ -11,8 +13,6 @@ import { useLastDefined } from '@/hooks/useLastDefined';
 import { useSitePlan } from '@/hooks/useSitePlan';
 import { useSiteState } from '@/hooks/useStoreState';
 import type { Site } from '@/types/site';
-
-import { NotFoundScreen } from './NotFoundScreen';
 
 export interface SiteScreenProps {
   site: Site;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { layout } from '@/styles/layout';
-
 import { AppText } from './AppText';
+
+import { layout } from '@/styles/layout';
 
 /** Numbered instructions. */
 export function StepList({ steps }: { steps: readonly string[] }): ReactElement {

@@ -3,12 +3,12 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useColorTokens } from '@/context/ColorTokensContext';
-import { layout, ROW_RADIUS } from '@/styles/layout';
-
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+import { useColorTokens } from '@/context/ColorTokensContext';
+import { layout, ROW_RADIUS } from '@/styles/layout';
 
 interface SwipeToDeleteProps {
   itemId: string;

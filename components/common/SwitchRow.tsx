@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColorTokens } from '@/context/ColorTokensContext';
-import { layout, PILL_RADIUS } from '@/styles/layout';
-
 import { AppText, Caption } from './AppText';
 import { Touchable } from './Touchable';
+
+import { useColorTokens } from '@/context/ColorTokensContext';
+import { layout, PILL_RADIUS } from '@/styles/layout';
 
 interface SwitchRowProps {
   label: string;

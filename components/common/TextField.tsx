@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { layout } from '@/styles/layout';
-
 import { AppText, Caption } from './AppText';
 import { InputBox, type InputBoxProps } from './InputBox';
+
+import { layout } from '@/styles/layout';
 
 export interface TextFieldProps extends InputBoxProps {
   errorMessage?: string;

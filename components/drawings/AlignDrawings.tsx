@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Annotation, DishSymbol, Drawing, Shape } from './Drawing';
+
 import { clamp } from '@/geometry/angles';
 import { buildCirclesPath, buildPolylinePath, getPolarPoint } from '@/geometry/svgPaths';
-
-import { Annotation, DishSymbol, Drawing, Shape } from './Drawing';
 
 function SunSymbol({ x, y }: { x: number; y: number }): ReactElement {
   const center = { x, y };

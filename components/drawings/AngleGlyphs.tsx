@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
+import { Shape } from './Drawing';
+
 import { clamp } from '@/geometry/angles';
 import { buildCirclesPath } from '@/geometry/svgPaths';
-
-import { Shape } from './Drawing';
 
 // Small drawings of one angle each, in a view box centered on the origin.
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { buildArcPath, buildCirclesPath } from '@/geometry/svgPaths';
-
 import { Annotation, Drawing, Shape } from './Drawing';
+
+import { buildArcPath, buildCirclesPath } from '@/geometry/svgPaths';
 
 const CENTER = { x: 140, y: 84 };
 const TURN_RADIUS = 68;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { buildCirclesPath } from '@/geometry/svgPaths';
-
 import { Annotation, DishSymbol, Drawing, Shape, TreeSymbol } from './Drawing';
+
+import { buildCirclesPath } from '@/geometry/svgPaths';
 
 export function StructureDrawing(): ReactElement {
   return (

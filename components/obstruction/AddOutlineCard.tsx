@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MEASUREMENT_TOOLS, type MeasurementTool } from './measurementTools';
+
 import { Caption, Heading } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { LinkTile } from '@/components/common/LinkTile';
@@ -8,8 +10,6 @@ import { MAX_OUTLINE_COUNT } from '@/constants/limits';
 import type { EditDraft } from '@/hooks/useOutlineDraft';
 import { addOutline, EMPTY_OUTLINE, TOO_MANY_OUTLINES } from '@/stores/outlineDraft';
 import { layout } from '@/styles/layout';
-
-import { MEASUREMENT_TOOLS, type MeasurementTool } from './measurementTools';
 
 interface AddOutlineCardProps {
   outlineCount: number;
@@ -28,10 +28,7 @@ export const AddOutlineCard = memo(function AddOutlineCard(
         <Caption>{`${TOO_MANY_OUTLINES}. Remove one to add another.`}</Caption>
       ) : (
         <>
-          <Caption>
-            A tape measure is enough. Give each object its own outline, so that the gaps between
-            them stay open.
-          </Caption>
+          <Caption>One for each object keeps the gaps between them open.</Caption>
           <View style={layout.wrapRow}>
             {MEASUREMENT_TOOLS.map((tool) => (
               <LinkTile

@@ -1,4 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { MeasurementTool } from './measurementTools';
 
 import { Caption } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -16,12 +19,11 @@ import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 import { useConfirmations } from '@/hooks/useConfirmations';
 import { useMagneticField } from '@/hooks/useMagneticField';
 import { useSettings } from '@/hooks/useStoreState';
+import { layout } from '@/styles/layout';
 import type { Site } from '@/types/site';
 import type { Outline } from '@/types/sky';
 import { formatAngle, formatAzimuth } from '@/utils/formatNumbers';
 import { parseAngle, parseLength } from '@/utils/parseNumber';
-
-import type { MeasurementTool } from './measurementTools';
 
 interface MeasurementScreenProps {
   site: Site;
@@ -81,12 +83,15 @@ export function MeasurementScreen({
         />
       }
       footer={
-        <FormFooter
-          submitLabel="Add to chart"
-          canSubmit={outline !== null}
-          onSubmit={() => outline && onAdd(outline)}
-          onCancel={requestClose}
-        />
+        <View style={layout.stack}>
+          {outline && <Notice {...describeOutline(outline)} />}
+          <FormFooter
+            submitLabel="Add to chart"
+            canSubmit={outline !== null}
+            onSubmit={() => outline && onAdd(outline)}
+            onCancel={requestClose}
+          />
+        </View>
       }
     >
       <Card>
@@ -119,7 +124,7 @@ export function MeasurementScreen({
           ))}
         </Card>
       )}
-      {outline && <Notice {...describeOutline(outline)} />}
+
       <Caption isCentered>{SHORT_DISCLAIMER}</Caption>
     </ScrollScreen>
   );

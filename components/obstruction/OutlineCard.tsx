@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VertexRow } from './VertexRow';
+
 import { Caption } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ChoicePill } from '@/components/common/ChoicePill';
@@ -20,8 +22,6 @@ import {
 } from '@/stores/outlineDraft';
 import { layout } from '@/styles/layout';
 import type { OutlineKind } from '@/types/sky';
-
-import { VertexRow } from './VertexRow';
 
 const KIND_SEGMENTS: Segment<OutlineKind>[] = [
   { value: 'skyline', label: 'Blocks below', spokenLabel: 'Skyline: blocks below' },
@@ -59,11 +59,7 @@ export function OutlineCard({
           title={`${vertices.length} of ${MAX_VERTEX_COUNT} points`}
           action={{ label: 'Type a point', icon: 'add', onPress: () => editDraft(addTypedRow) }}
         />
-        {rowCount === 0 && (
-          <Caption>
-            No outline yet. Tap the chart, type a point, or add one from measurements.
-          </Caption>
-        )}
+        {rowCount === 0 && <Caption>Tap the chart, type a point, or measure below.</Caption>}
         {Array.from({ length: rowCount }, (_, rowIndex) => (
           <VertexRow
             key={rowIndex}
@@ -77,12 +73,14 @@ export function OutlineCard({
         {rowCount > 0 && (
           <Caption>Azimuth is from true north. Elevation is above level, from the dish.</Caption>
         )}
-        <SegmentedControl
-          label="Kind of outline"
-          segments={KIND_SEGMENTS}
-          value={kind}
-          onChange={(nextKind) => editDraft((current) => setOutlineKind(current, nextKind))}
-        />
+        {rowCount > 0 && (
+          <SegmentedControl
+            label="Kind of outline"
+            segments={KIND_SEGMENTS}
+            value={kind}
+            onChange={(nextKind) => editDraft((current) => setOutlineKind(current, nextKind))}
+          />
+        )}
         {(vertices.length > 0 || outlines.length > 1) && (
           <View style={styles.removeLink}>
             <LinkButton

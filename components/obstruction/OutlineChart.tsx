@@ -1,6 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { VertexLayer } from './VertexLayer';
+
 import { InteractiveChart } from '@/components/chart/InteractiveChart';
 import { Caption } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -26,8 +28,6 @@ import {
 } from '@/stores/outlineDraft';
 import { CARD_PADDING, FINGER_REACH, layout, TOUCH_TARGET } from '@/styles/layout';
 import { formatAngle, formatAzimuth } from '@/utils/formatNumbers';
-
-import { VertexLayer } from './VertexLayer';
 
 interface OutlineChartProps {
   plan: SitePlan;

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { memo, type ReactElement, useId } from 'react';
+import { Circle, ClipPath, Path, Rect } from 'react-native-svg';
 
 import { ChartText } from '@/components/chart/ChartText';
 import { VIEW_SWITCH_SIZE } from '@/components/chart/ViewSwitch';
@@ -103,6 +103,7 @@ export function VertexLayer({
   projection,
 }: VertexLayerProps): ReactElement {
   const palette = useChartPalette();
+  const clipId = useId();
   const { strokePath } = buildObstructionPaths(buildOutlineEdges([outline]), projection);
   const points = outline.vertices.map(({ azDeg, elDeg }) => projection.projectPoint(azDeg, elDeg));
   const isCrowded = (point: ScreenPoint, index: number): boolean =>
@@ -113,8 +114,12 @@ export function VertexLayer({
 
   return (
     <>
+      <ClipPath id={clipId}>
+        <Rect width={projection.width} height={projection.height} />
+      </ClipPath>
       <Path
         d={strokePath}
+        clipPath={`url(#${clipId})`}
         fill="none"
         stroke={palette.pinRing}
         strokeWidth={2}

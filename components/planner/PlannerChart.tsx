@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
+import { StatusFilter } from './StatusFilter';
+
 import { InteractiveChart } from '@/components/chart/InteractiveChart';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -18,8 +20,6 @@ import {
 } from '@/geometry/sitePlan';
 import { FINGER_REACH } from '@/styles/layout';
 import type { ChartStatus } from '@/types/slot';
-
-import { StatusFilter } from './StatusFilter';
 
 interface PlannerChartProps {
   plan: SitePlan;

@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NoteCard } from './NoteCard';
+
 import { Card } from '@/components/common/Card';
 import { NavigationRow } from '@/components/common/NavigationRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -11,8 +13,6 @@ import type { SitePlan } from '@/geometry/sitePlan';
 import { GAP, layout } from '@/styles/layout';
 import type { ChartStatus } from '@/types/slot';
 import { describeChartAbsence } from '@/utils/formatSlots';
-
-import { NoteCard } from './NoteCard';
 
 interface PlannerSectionsProps {
   plan: SitePlan;
@@ -49,7 +49,7 @@ export const PlannerSections = memo(function PlannerSections(
           <NavigationRow
             icon="search"
             label="Find your satellite"
-            detail="Search by service, name or longitude, then pin it"
+            detail="By service, name or longitude"
             onPress={onSearch}
           />
         </Card>

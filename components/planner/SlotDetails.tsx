@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ValueTile } from './ValueTile';
+
 import { AppText, Caption } from '@/components/common/AppText';
 import { DeclinationNotice } from '@/components/common/DeclinationNotice';
 import { LinkTile } from '@/components/common/LinkTile';
@@ -15,8 +17,6 @@ import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { layout } from '@/styles/layout';
 import { describeSkewViewpoint, formatSkew } from '@/utils/formatSkew';
 import { describeCompassBearing, describeStatus, formatSlotValues } from '@/utils/formatSlots';
-
-import { ValueTile } from './ValueTile';
 
 export function SlotDetails({ plan, planned }: SlotScreenProps): ReactElement {
   const { site, settings } = plan;
@@ -54,6 +54,7 @@ export function SlotDetails({ plan, planned }: SlotScreenProps): ReactElement {
         <ValueTile label="Distance" value={values.distance} detail="to the satellite" />
       </View>
       <AppText variant="bodyBold">{describeStatus(planned, plan)}</AppText>
+      <SlotCautions plan={plan} planned={planned} />
       {isVisible && (
         <View style={layout.wrapRow}>
           <LinkTile
@@ -64,7 +65,7 @@ export function SlotDetails({ plan, planned }: SlotScreenProps): ReactElement {
           <LinkTile label="Sun check" icon="sunny-outline" onPress={() => openTool('sun')} />
         </View>
       )}
-      <SlotCautions plan={plan} planned={planned} />
+
       <DeclinationNotice field={field} />
       {isVisible && !planned.isInWindow && (
         <Notice

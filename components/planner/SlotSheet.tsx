@@ -5,12 +5,12 @@ import BottomSheet, {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SlotDetails } from './SlotDetails';
+import { SlotSheetHeader } from './SlotSheetHeader';
+
 import { useColorTokens } from '@/context/ColorTokensContext';
 import type { PlannedSlot, SitePlan } from '@/geometry/sitePlan';
 import { GAP, PAGE_PADDING, PILL_RADIUS } from '@/styles/layout';
-
-import { SlotDetails } from './SlotDetails';
-import { SlotSheetHeader } from './SlotSheetHeader';
 
 interface SlotSheetProps {
   plan: SitePlan;

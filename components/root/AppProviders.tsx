@@ -4,16 +4,16 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ColorSchemeProvider } from './ColorSchemeProvider';
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { DialogHost } from './DialogHost';
+import { ToastHost } from './ToastHost';
+
 import { ServicesContext } from '@/context/ServicesContext';
 import { StoresContext, useStores } from '@/context/StoresContext';
 import type { Services } from '@/device/services';
 import { type AppStores, createAppStores } from '@/stores/appStores';
 import { layout } from '@/styles/layout';
-
-import { ColorSchemeProvider } from './ColorSchemeProvider';
-import { DatabaseErrorScreen } from './DatabaseErrorScreen';
-import { DialogHost } from './DialogHost';
-import { ToastHost } from './ToastHost';
 
 type OpenResult = { stores: AppStores } | { error: unknown };
 

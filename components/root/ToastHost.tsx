@@ -6,7 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { useColorTokens } from '@/context/ColorTokensContext';
-import { CARD_PADDING, layout, ROW_RADIUS } from '@/styles/layout';
+import { CARD_PADDING, HEADER_HEIGHT, layout, ROW_RADIUS } from '@/styles/layout';
 
 function ToastCard({
   type,
@@ -54,12 +54,18 @@ function renderToast(params: ToastConfigParams<unknown>): ReactElement {
 // "success" is the library's initial type, which it renders while idle.
 const TOAST_CONFIG: ToastConfig = { success: renderToast, info: renderToast, error: renderToast };
 
-/** Toasts appear at the top, where neither the keyboard nor a footer covers them. */
+/** Toasts appear under the header, where they cover no button and the keyboard cannot cover them. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 4} />;
+  return <Toast swipeable={false} config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({
-  card: { width: '92%', maxWidth: 480, padding: CARD_PADDING, borderRadius: ROW_RADIUS },
+  card: {
+    pointerEvents: 'none',
+    width: '92%',
+    maxWidth: 480,
+    padding: CARD_PADDING,
+    borderRadius: ROW_RADIUS,
+  },
 });

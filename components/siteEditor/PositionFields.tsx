@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { LocationNotice } from './LocationNotice';
+
 import { AppText, Caption } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -16,8 +18,6 @@ import type { SiteFormValues } from '@/utils/formSchemas';
 import { type Axis, AXIS_NAMES, parseCoordinatePair } from '@/utils/parseCoordinate';
 import { createSignedInput, parseSignedInput, type SignedInput } from '@/utils/signedInput';
 import { isPastedChange } from '@/utils/text';
-
-import { LocationNotice } from './LocationNotice';
 
 interface PositionFieldsProps {
   form: UseFormReturn<SiteFormValues, unknown, SiteDetails>;

@@ -1,22 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+
+import { PositionFields } from './PositionFields';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FormFooter } from '@/components/common/FormFooter';
+import { FormTextField } from '@/components/common/FormTextField';
 import { NoteField } from '@/components/common/NoteField';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { FormTextField } from '@/components/common/FormTextField';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useSiteWrites } from '@/hooks/useSiteWrites';
 import type { Site } from '@/types/site';
 import { siteFormSchema, type SiteFormValues } from '@/utils/formSchemas';
 import { createSignedInput, EMPTY_SIGNED_INPUT } from '@/utils/signedInput';
-
-import { PositionFields } from './PositionFields';
 
 function getDefaultValues(site: Site | undefined): SiteFormValues {
   return {

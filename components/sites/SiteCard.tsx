@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SitePicture } from './SitePicture';
+
 import { AppText, Caption } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -9,8 +11,6 @@ import { Touchable } from '@/components/common/Touchable';
 import { CARD_PADDING, layout } from '@/styles/layout';
 import type { Site } from '@/types/site';
 import { formatPosition } from '@/utils/formatNumbers';
-
-import { SitePicture } from './SitePicture';
 
 interface SiteCardProps {
   site: Site;

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Logo } from '@/components/common/Logo';
 import { MenuButton } from '@/components/common/ScreenHeader';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
-import { layout, PAGE_PADDING, PILL_RADIUS } from '@/styles/layout';
+import { HEADER_HEIGHT, layout, PAGE_PADDING, PILL_RADIUS } from '@/styles/layout';
 
 /** Without onNewSite the button is left to the empty state. */
 export function SitesHeader({ onNewSite }: { onNewSite?: () => void }): ReactElement {
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: 58,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: 6,
   },
   titleRow: { minHeight: 54, paddingHorizontal: PAGE_PADDING, paddingBottom: 6 },

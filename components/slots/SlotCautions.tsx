@@ -10,7 +10,7 @@ export function UncheckedNotice(): ReactElement {
     <Notice
       tone="warning"
       title={OBSTRUCTIONS_NOT_CHECKED}
-      message="Until you draw the skyline, “clear” says nothing about trees or buildings."
+      message="“Clear” ignores trees and buildings for now."
     />
   );
 }

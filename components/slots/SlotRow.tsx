@@ -1,6 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SlotName } from './SlotName';
+import { describeSlotValues, SlotValueColumns } from './SlotValueColumns';
+import { StatusChip } from './StatusChip';
+
 import { Caption } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
@@ -10,10 +14,6 @@ import type { PlannedSlot } from '@/geometry/sitePlan';
 import { layout, ROW_RADIUS } from '@/styles/layout';
 import { STATUS_COLORS } from '@/styles/statusColors';
 import { formatSlotName, formatSlotValues } from '@/utils/formatSlots';
-
-import { SlotName } from './SlotName';
-import { describeSlotValues, SlotValueColumns } from './SlotValueColumns';
-import { StatusChip } from './StatusChip';
 
 interface SlotRowProps {
   planned: PlannedSlot;

@@ -34,7 +34,7 @@ export function SlotValueColumns({ values }: { values: SlotValues }): ReactEleme
 const columnStyles = StyleSheet.create({
   azimuth: { minWidth: 50 },
   elevation: { minWidth: 54 },
-  skew: { minWidth: 76, maxWidth: '42%' },
+  skew: { minWidth: 76, maxWidth: '36%' },
   distance: { minWidth: 72 },
 });
 

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CameraPreviewProps, CameraSource } from '@/device/services';
-
 import type { FakeControls } from './fakeControls';
+
+import type { CameraPreviewProps, CameraSource } from '@/device/services';
 
 export function createFakeCamera(controls: FakeControls, picture: ReactNode = null): CameraSource {
   function FakePreview({ onReady, onError }: CameraPreviewProps): ReactElement {

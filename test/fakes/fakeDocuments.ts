@@ -1,6 +1,6 @@
-import type { Services } from '@/device/services';
-
 import { type FakeControls, type FakeControlValues, getFakeTime } from './fakeControls';
+
+import type { Services } from '@/device/services';
 
 /** A fake PDF holds the HTML from which it was printed. */
 export interface FakePdf {

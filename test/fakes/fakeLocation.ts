@@ -1,6 +1,6 @@
-import type { LocationSource } from '@/device/services';
-
 import type { FakeControls } from './fakeControls';
+
+import type { LocationSource } from '@/device/services';
 
 const FIX_ACCURACY_M = 8;
 

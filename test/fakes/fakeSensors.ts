@@ -1,11 +1,11 @@
+import { type FakeControls, getFakeTime } from './fakeControls';
+
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import type { HeadingSource, MotionSource, Unsubscribe } from '@/device/services';
 import { type CameraPose, computeCameraAxes } from '@/geometry/cameraProjection';
 import { computeMagneticField } from '@/geometry/magneticField';
 import { computeDotProduct, convertToVector, scaleVector } from '@/geometry/vectors';
 import type { MotionSample, Vector3 } from '@/types/heading';
-
-import { type FakeControls, getFakeTime } from './fakeControls';
 
 const SAMPLE_INTERVAL_MS = 33;
 const INTERFERENCE_FACTOR = 1.4;

@@ -1,13 +1,13 @@
 import type { Database } from 'sql.js';
 
-import type { Services } from '@/device/services';
-
 import { createFakeCamera } from './fakeCamera';
 import { type FakeControls, getFakeTime } from './fakeControls';
 import { createFakeDocuments, type FakeDocuments, throwIfStepFails } from './fakeDocuments';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeSensors, type FakeSensors } from './fakeSensors';
 import { createSqlJsConnection, isWriteStatement } from './sqlJsConnection';
+
+import type { Services } from '@/device/services';
 
 export interface FakeServices extends Services, FakeDocuments {
   motion: FakeSensors;

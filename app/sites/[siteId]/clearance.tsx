@@ -39,8 +39,13 @@ function ClearanceScreen({ plan, planned }: SlotScreenProps): ReactElement {
   // In the footer, the answer stays visible above the keyboard.
   const answer = heights ? (
     <FigureRow>
-      <Figure label="Blocked at" value={formatHeightLimit(heights.blockingHeight, lengthUnit)} />
       <Figure
+        isLarge
+        label="Blocked at"
+        value={formatHeightLimit(heights.blockingHeight, lengthUnit)}
+      />
+      <Figure
+        isLarge
         label="Keep below"
         value={
           heights.safeHeight > 0

@@ -81,7 +81,7 @@ function SunScreen({ plan: { site }, planned }: SlotScreenProps): ReactElement {
         ))}
         <AppText>
           {seasons.length > 0
-            ? 'On these days the sun passes within 1° of the slot. If the whole dish position is in sunshine at that time, the line of sight is open.'
+            ? 'On these days the sun passes within 1° of the slot. If the whole dish position is in sunshine at that time, the line of sight is open to within that degree.'
             : 'The sun does not pass within 1° of this slot in the next year.'}
         </AppText>
       </Card>
