@@ -4,7 +4,7 @@ export const LOGO_VIEW_BOX = '0 0 48 48';
 
 export const LOGO_PATHS = {
   /** Stroked, 3 wide. */
-  dish: 'M8.5 17.5A15.5 15.5 0 0 0 30.5 39.5ZM19.5 28.5L25.5 22.5M11.5 37.5L7 44H17.5L16.2 40.6',
+  dish: 'M7 15A17.5 17.5 0 0 0 29 37ZM18 26L25 19M11.5 33.5L6.5 44H22.5L19.5 37.5',
   /** Stroked, 2 wide. */
   arc: 'M16 5.5C30 5.5 42.5 18 42.5 32',
   /** Filled. */

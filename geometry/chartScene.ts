@@ -1,6 +1,7 @@
 import type { ArcCurve } from './arcCurve';
 import { type ChartProjection, isOnScreen, type ScreenPoint } from './chartProjection';
 import { fitViewport, getCenterAzimuthDeg, type Viewport } from './chartViewport';
+import { createEdgeIndex } from './edgeIndex';
 import { buildOutlineEdges, type OutlineEdge } from './outlineEdges';
 import type { PlannedSlot, SitePlan } from './sitePlan';
 import { computeStatus } from './slotResults';
@@ -61,8 +62,9 @@ export function projectSlots(
 /** The nearby slots with the statuses that they would have behind unsaved outlines. */
 export function createDraftScene(plan: SitePlan, outlines: readonly Outline[]): ChartScene {
   const scene = createChartScene(plan, [], outlines);
+  const edgeIndex = createEdgeIndex(scene.edges);
   const slots = plan.nearbySlots.map((planned) => {
-    const status = computeStatus(planned.azTrueDeg, planned.elDeg, scene.edges, plan.settings);
+    const status = computeStatus(planned.azTrueDeg, planned.elDeg, edgeIndex, plan.settings);
     return status === planned.status ? planned : { ...planned, status };
   });
   return { ...scene, slots };

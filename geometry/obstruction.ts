@@ -1,4 +1,5 @@
 import { clamp, computeSeparationDeg, DEG_PER_RAD, RAD_PER_DEG } from './angles';
+import { type EdgeIndex, findNearbyEdges } from './edgeIndex';
 import type { OutlineEdge } from './outlineEdges';
 
 const SAMPLE_STEP_DEG = 0.5;
@@ -7,14 +8,9 @@ const SAMPLE_STEP_DEG = 0.5;
  * How far in elevation a direction lies inside the blocked sky: 0 on an edge, and negative if
  * nothing blocks it. azDeg is 0 to 360.
  */
-export function computeBlockedDepthDeg(
-  edges: readonly OutlineEdge[],
-  azDeg: number,
-  elDeg: number,
-): number {
+export function computeBlockedDepthDeg(edgeIndex: EdgeIndex, azDeg: number, elDeg: number): number {
   let maxDepthDeg = -Infinity;
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index];
+  for (const edge of findNearbyEdges(edgeIndex, azDeg, 0)) {
     const offsetDeg = azDeg - edge.leftAzDeg + (azDeg < edge.leftAzDeg ? 360 : 0);
     if (offsetDeg > edge.widthDeg) continue;
 
@@ -27,20 +23,23 @@ export function computeBlockedDepthDeg(
   return maxDepthDeg;
 }
 
-/** The great-circle distance to the nearest edge, or Infinity if none is within radiusDeg. */
+/**
+ * The great-circle distance to the nearest edge, or Infinity if none is within radiusDeg. With
+ * acceptsAnyEdge it is the distance to the first edge found within radiusDeg, which is faster.
+ */
 export function computeEdgeDistanceDeg(
-  edges: readonly OutlineEdge[],
+  edgeIndex: EdgeIndex,
   azDeg: number,
   elDeg: number,
   radiusDeg: number,
+  { acceptsAnyEdge = false } = {},
 ): number {
   const azRadiusDeg = computeAzimuthRadiusDeg(elDeg, radiusDeg);
   const lowElDeg = elDeg - radiusDeg;
   const highElDeg = elDeg + radiusDeg;
   let minDistanceDeg = Infinity;
 
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index];
+  for (const edge of findNearbyEdges(edgeIndex, azDeg, azRadiusDeg)) {
     if (edge.maxElDeg < lowElDeg || edge.minElDeg > highElDeg) continue;
 
     // The azimuth from the edge's left end, wrapped to within 180° of the edge's middle.
@@ -49,6 +48,7 @@ export function computeEdgeDistanceDeg(
     if (offsetDeg < -azRadiusDeg || offsetDeg > edge.widthDeg + azRadiusDeg) continue;
 
     const distanceDeg = sampleEdgeDistanceDeg(edge, offsetDeg, elDeg, azRadiusDeg, radiusDeg);
+    if (acceptsAnyEdge && distanceDeg <= radiusDeg) return distanceDeg;
     if (distanceDeg < minDistanceDeg) minDistanceDeg = distanceDeg;
   }
   return minDistanceDeg <= radiusDeg ? minDistanceDeg : Infinity;

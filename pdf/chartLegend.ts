@@ -35,6 +35,6 @@ export function buildLegendEntries(): LegendEntry[] {
       fill: palette.obstructionFill,
       stroke: palette.obstructionStroke,
     },
-    { ...plainSymbol, label: 'Minimum elevation', path: 'M0 8H16', dashPattern: '3 3' },
+    { ...plainSymbol, label: 'Min. elevation', path: 'M0 8H16', dashPattern: '3 3' },
   ];
 }

@@ -10,20 +10,22 @@ export function buildHandoffCss({ width, height, margin }: PageFormat): string {
     body { font: 9pt/1.38 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${text};
       overflow-wrap: break-word; }
     header { display: flex; align-items: center; padding-bottom: 6pt; border-bottom: 1.5pt solid ${accent}; }
-    header svg { width: 28pt; height: 28pt; margin-right: 6pt; }
-    .brand { flex: 1; font-size: 14pt; font-weight: 700; color: ${heading}; }
+    header svg { width: 34pt; height: 34pt; margin-left: 8pt; }
+    .site { flex: 1; min-width: 0; padding-right: 14pt; }
     .issue { text-align: right; }
-    h1 { margin-top: 9pt; font-size: 19pt; line-height: 1.2; color: ${heading}; }
+    .issue b { font-size: 14pt; color: ${heading}; }
+    h1 { font-size: 19pt; line-height: 1.2; text-align: left; color: ${heading}; }
     h2 { margin: 11pt 0 4pt; font-size: 11pt; color: ${heading}; break-after: avoid; }
     h1, .note { unicode-bidi: plaintext; }
-    h1 { text-align: left; }
+    
     .caption, thead th, dt { color: ${secondaryText}; }
     .caption { margin-top: 3pt; font-size: 8pt; }
     figure { display: flex; align-items: center; margin-top: 9pt; }
-    figure img { width: 380pt; border: 0.75pt solid ${divider}; border-radius: 5pt; }
+    figure img { width: 345pt; border: 0.75pt solid ${divider}; border-radius: 5pt; }
     figcaption { flex: 1; padding-left: 14pt; }
-    figcaption p { display: flex; align-items: center; margin: 4pt 0; }
-    figcaption svg { flex: none; width: 13pt; height: 13pt; margin-right: 6pt; }
+    .legend { display: flex; flex-wrap: wrap; font-size: 8pt; }
+    .legend p { display: flex; align-items: center; width: 50%; margin-bottom: 4pt; }
+    .legend svg { flex: none; width: 12pt; height: 12pt; margin-right: 4pt; }
     table { width: 100%; border-collapse: collapse; table-layout: fixed; }
     th, td { padding: 0 5pt; text-align: left; vertical-align: top; }
     thead th { padding: 4pt 5pt; font-size: 7.5pt; background: ${tile}; }
@@ -42,7 +44,7 @@ export function buildHandoffCss({ width, height, margin }: PageFormat): string {
     li { width: 16.66%; font-size: 8.5pt; white-space: nowrap; }
     li span { display: inline-block; width: 13pt; color: ${secondaryText}; }
     .note { white-space: pre-wrap; orphans: 3; widows: 3; }
-    footer { margin-top: 12pt; padding: 6pt 8pt; font-size: 8pt; background: ${tile}; border-radius: 5pt; }
-    figure, tbody, dl, .outline, footer { break-inside: avoid; page-break-inside: avoid; }
+    .disclaimer { margin-top: 8pt; padding: 6pt 8pt; font-size: 8pt; background: ${tile}; border-radius: 5pt; }
+    figure, tbody, dl, .outline { break-inside: avoid; page-break-inside: avoid; }
   `;
 }

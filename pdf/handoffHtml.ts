@@ -7,6 +7,7 @@ import { LOGO_PATHS, LOGO_VIEW_BOX } from '@/constants/logo';
 import { STATUS_LABELS } from '@/constants/statuses';
 import type { PageFormat } from '@/device/services';
 import { PAPER_TOKENS } from '@/styles/colorTokens';
+import { STATUS_COLORS } from '@/styles/statusColors';
 
 /** A second barrier behind escaping: the page can run no script and load nothing but its chart. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
@@ -24,7 +25,8 @@ export function renderLogo(dishColor: string, arcColor: string): Markup {
   </svg>`;
 }
 
-function renderChart(chartPngBase64: string): Markup {
+/** The disclaimer is beside the chart, so that it is always on the first page. */
+function renderChart(chartPngBase64: string, disclaimer: string): Markup {
   const entries = buildLegendEntries().map(
     ({ label, path, fill, stroke, dashPattern }) =>
       html`<p>
@@ -43,8 +45,9 @@ function renderChart(chartPngBase64: string): Markup {
   return html`<figure>
     <img alt="Arc diagram" src="data:image/png;base64,${chartPngBase64}" />
     <figcaption>
-      ${entries}
+      <div class="legend">${entries}</div>
       <p class="caption">True azimuth across, elevation up.</p>
+      <p class="disclaimer">${disclaimer}</p>
     </figcaption>
   </figure>`;
 }
@@ -53,7 +56,9 @@ function renderSlot({ name, status, fields, remarks }: HandoffSlot): Markup {
   return html`<tbody>
     <tr>
       <th colspan="${String(fields.length - 1)}">${name}</th>
-      <td class="status">${STATUS_LABELS[status]}</td>
+      <td class="status" style="color: ${PAPER_TOKENS[STATUS_COLORS[status].foreground]}">
+        ${STATUS_LABELS[status]}
+      </td>
     </tr>
     <tr class="values">
       ${fields.map(({ value }) => html`<td>${value}</td>`)}
@@ -120,13 +125,14 @@ export function buildHandoffHtml(
       </head>
       <body>
         <header>
+          <div class="site">
+            <h1>${handoff.siteName}</h1>
+            <p>${handoff.position}</p>
+          </div>
+          <p class="issue"><b>ClearArc</b><br />Alignment handoff, ${handoff.date}</p>
           ${renderLogo(PAPER_TOKENS.heading, PAPER_TOKENS.accent)}
-          <p class="brand">ClearArc</p>
-          <p class="issue"><b>Alignment handoff</b><br />${handoff.date}</p>
         </header>
-        <h1>${handoff.siteName}</h1>
-        <p>${handoff.position}</p>
-        ${renderChart(chartPngBase64)}
+        ${renderChart(chartPngBase64, handoff.disclaimer)}
         <h2>Pinned slots</h2>
         ${renderSlotTable(handoff.slots)}
         <p class="caption">${handoff.slotsCaption}</p>
@@ -136,7 +142,6 @@ export function buildHandoffHtml(
         ${handoff.outlines.map(renderOutline)}
         <p class="caption">${handoff.outlinesCaption}</p>
         ${renderNote(handoff.note)}
-        <footer>${handoff.disclaimer}</footer>
       </body>
     </html>`.text;
 }

@@ -11,7 +11,7 @@ import { CARD_PADDING } from '@/styles/layout';
 import { AXIS_HEIGHT } from '@/utils/axisLabels';
 
 const PLOT_SIZE = { width: 420, height: 196, paddingTop: 34 };
-/** The capture has the view's own size, so this gives 318 dpi in print on a 2× screen. */
+/** The capture has the view's own size, so this gives 350 dpi in print on a 2× screen. */
 const PRINT_SCALE = 2;
 const CAPTURE_SIZE = {
   width: PLOT_SIZE.width * PRINT_SCALE,

@@ -150,6 +150,8 @@ export class AppDriver {
   }
 
   async liftFingers(): Promise<void> {
+    // A moving finger would start a fling, and Chromium spends the next tap on stopping it.
+    await this.page.waitForTimeout(150);
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 

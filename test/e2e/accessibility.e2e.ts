@@ -1,11 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { TOUCH_TARGET } from '@/styles/layout';
-
 import { expect, test } from './fixtures';
 import { ALL_STATES, ANIMATION_SETTLE_MS } from './states';
 
+const MIN_TARGET_SIZE = 44;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 async function findViolations(page: Page): Promise<string[]> {
@@ -27,7 +26,7 @@ function findSmallTargets(page: Page): Promise<string[]> {
           return width > 0 && height > 0 && Math.round(Math.min(width, height)) < minSize;
         })
         .map((element) => `Under ${minSize} pt: ${element.getAttribute('aria-label')}`),
-    TOUCH_TARGET,
+    MIN_TARGET_SIZE,
   );
 }
 

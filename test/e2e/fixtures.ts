@@ -6,7 +6,12 @@ import { AppDriver } from './AppDriver';
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page, context, baseURL }, runTest) => {
     const problems: string[] = [];
-    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' &&
+        problems.push(`${message.text()} (${message.location().url})`),
+    );
     page.on('pageerror', (error) => problems.push(String(error.stack)));
     context.on('request', (request) => {
       const url = request.url();

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { DEFAULT_SETTINGS } from '@/constants/defaultSettings';
 import { computeSeparationDeg } from '@/geometry/angles';
+import { createEdgeIndex } from '@/geometry/edgeIndex';
 import { computeLookAngles } from '@/geometry/lookAngles';
 import { computeEdgeDistanceDeg } from '@/geometry/obstruction';
 import { buildOutlineEdges, computeSpanDeg } from '@/geometry/outlineEdges';
@@ -10,7 +11,12 @@ import statusCases from '@/test/fixtures/slotStatusCases.json';
 import { createOverhang, createSkyline, LONDON, PROPERTY_OPTIONS } from '@/test/support/builders';
 
 function getStatus(azDeg, elDeg, ...outlines) {
-  return computeStatus(azDeg, elDeg, buildOutlineEdges(outlines), DEFAULT_SETTINGS);
+  return computeStatus(
+    azDeg,
+    elDeg,
+    createEdgeIndex(buildOutlineEdges(outlines)),
+    DEFAULT_SETTINGS,
+  );
 }
 
 /** Samples every segment and every vertex's vertical edge, with no bounding boxes. */
@@ -131,7 +137,7 @@ test('the distance to an outline is within 0.06° of a brute-force search', () =
       fc.pre(azDeg < 360 && getStatus(azDeg, elDeg, outline) !== 'blocked');
       const expectedDeg = computeBruteForceDistanceDeg(outline, azDeg, elDeg);
       const actualDeg = computeEdgeDistanceDeg(
-        buildOutlineEdges([outline]),
+        createEdgeIndex(buildOutlineEdges([outline])),
         azDeg,
         elDeg,
         expectedDeg + 1,

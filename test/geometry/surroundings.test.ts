@@ -1,6 +1,7 @@
 import { MAX_VERTEX_COUNT } from '@/constants/limits';
 import { DEG_PER_RAD, RAD_PER_DEG } from '@/geometry/angles';
 import { computeFaceAngleDeg } from '@/geometry/dishFace';
+import { createEdgeIndex } from '@/geometry/edgeIndex';
 import { computeGroundDistanceM } from '@/geometry/groundDistance';
 import { computeBlockedDepthDeg } from '@/geometry/obstruction';
 import { buildOutlineEdges } from '@/geometry/outlineEdges';
@@ -15,7 +16,11 @@ function getEdgeElevationDeg(outline, azDeg) {
   const baseElDeg = outline.kind === 'skyline' ? 0 : 90;
   return Math.abs(
     baseElDeg -
-      computeBlockedDepthDeg(buildOutlineEdges([outline]), (azDeg + 360) % 360, baseElDeg),
+      computeBlockedDepthDeg(
+        createEdgeIndex(buildOutlineEdges([outline])),
+        (azDeg + 360) % 360,
+        baseElDeg,
+      ),
   );
 }
 
@@ -64,7 +69,7 @@ describe.each([180, 0])('facing %d°', (facingDeg) => {
     [180, true],
     [271, false],
   ])('the mounting wall blocks %d° from its facing: %s', (offsetDeg, expected) => {
-    const edges = buildOutlineEdges([createWallOutline(facingDeg)]);
+    const edges = createEdgeIndex(buildOutlineEdges([createWallOutline(facingDeg)]));
     expect(computeBlockedDepthDeg(edges, (facingDeg + offsetDeg) % 360, 80) >= 0).toBe(expected);
   });
 });
