@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useStableCallback } from './useStableCallback';
 
@@ -22,8 +22,10 @@ export function useChartViewport(
 ): ChartViewport {
   const [view, setView] = useState<ChartView>('arc');
   const [customViewport, setCustomViewport] = useState<Viewport | null>(null);
-  const baseViewport =
-    view === 'arc' ? fittedViewport : createFullSkyViewport(fittedViewport.centerAzDeg);
+  const baseViewport = useMemo(
+    () => (view === 'arc' ? fittedViewport : createFullSkyViewport(fittedViewport.centerAzDeg)),
+    [view, fittedViewport],
+  );
 
   // Compared by value: pinning a slot recomputes the plan, and must not undo the zoom.
   const keys = { fit: JSON.stringify(fittedViewport), focus: JSON.stringify(focusPoint) };

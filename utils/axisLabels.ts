@@ -2,13 +2,21 @@ import { findCompassPoint } from './formatNumbers';
 import { estimateTextWidth, LABEL_FONT_SIZE } from './slotLabels';
 
 import type { ChartProjection } from '@/geometry/chartProjection';
-import type { Tick } from '@/geometry/chartTicks';
+import { computeAzimuthTicks, computeElevationTicks, type Tick } from '@/geometry/chartTicks';
 import type { Rect } from '@/geometry/labelLayout';
 
 /** The height of the azimuth band under the plot. */
 export const AXIS_HEIGHT = 24;
 
-export interface AxisLabel {
+export interface Axes {
+  azimuthTicks: Tick[];
+  elevationTicks: Tick[];
+  azimuthLabels: AxisLabel[];
+  elevationLabels: AxisLabel[];
+  minElevationY: number;
+}
+
+interface AxisLabel {
   key: string;
   text: string;
   rect: Rect;
@@ -25,7 +33,7 @@ function createElevationLabel(text: string, lineY: number): AxisLabel {
 }
 
 /** Each label sits above its line. A tick's label yields to that of the minimum elevation. */
-export function layOutElevationLabels(
+function layOutElevationLabels(
   ticks: readonly Tick[],
   minElevationDeg: number,
   projection: ChartProjection,
@@ -40,10 +48,7 @@ export function layOutElevationLabels(
 }
 
 /** Labels that would be cut by the chart's border or touch their left neighbor are left out. */
-export function layOutAzimuthLabels(
-  ticks: readonly Tick[],
-  projection: ChartProjection,
-): AxisLabel[] {
+function layOutAzimuthLabels(ticks: readonly Tick[], projection: ChartProjection): AxisLabel[] {
   const labels: AxisLabel[] = [];
   let occupiedX = 0;
   for (const { valueDeg, position } of ticks) {
@@ -58,4 +63,16 @@ export function layOutAzimuthLabels(
     occupiedX = x + width;
   }
   return labels;
+}
+
+export function layOutAxes(projection: ChartProjection, minElevationDeg: number): Axes {
+  const azimuthTicks = computeAzimuthTicks(projection);
+  const elevationTicks = computeElevationTicks(projection);
+  return {
+    azimuthTicks,
+    elevationTicks,
+    azimuthLabels: layOutAzimuthLabels(azimuthTicks, projection),
+    elevationLabels: layOutElevationLabels(elevationTicks, minElevationDeg, projection),
+    minElevationY: projection.getY(minElevationDeg),
+  };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ import { SitesHeader } from '@/components/sites/SitesHeader';
 import { SHORT_DISCLAIMER } from '@/constants/messages';
 import { useConfirmations } from '@/hooks/useConfirmations';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useSiteState } from '@/hooks/useStoreState';
@@ -26,7 +27,7 @@ const MAX_COUNT_WITHOUT_SEARCH = 8;
 const CLOCK_INTERVAL_MS = 60_000;
 
 export default function SitesScreen(): ReactElement {
-  const sites = useSiteState((state) => state.sites);
+  const sites = useFocusedValue(useSiteState((state) => state.sites));
   const deleteSite = useSiteState((state) => state.deleteSite);
   const { openRoute } = useScreenNavigation();
   const { confirmSiteDeletion } = useConfirmations();
@@ -35,7 +36,7 @@ export default function SitesScreen(): ReactElement {
   const [query, setQuery] = useState('');
 
   const hasSearch = sites.length > MAX_COUNT_WITHOUT_SEARCH;
-  const activeQuery = hasSearch ? query : '';
+  const activeQuery = useDeferredValue(hasSearch ? query : '');
   const shownSites = useMemo(() => filterSites(sites, activeQuery), [sites, activeQuery]);
 
   const openSite = useStableCallback((site: Site) => openRoute(`/sites/${site.id}`));
@@ -49,6 +50,18 @@ export default function SitesScreen(): ReactElement {
     setQuery('');
     openRoute('/sites/new');
   }
+
+  const renderCard = useCallback(
+    ({ item: site }: { item: Site }) => (
+      <SiteCard
+        site={site}
+        editedText={formatRelativeTime(new Date(site.updatedAt), now)}
+        onPress={openSite}
+        onDelete={requestDeletion}
+      />
+    ),
+    [now, openSite, requestDeletion],
+  );
 
   const emptyState =
     sites.length === 0 ? (
@@ -75,17 +88,10 @@ export default function SitesScreen(): ReactElement {
       )}
       <PageList
         data={shownSites}
-        extraData={now}
+
         scrollResetKey={activeQuery}
         keyExtractor={(site) => site.id}
-        renderItem={({ item: site }) => (
-          <SiteCard
-            site={site}
-            editedText={formatRelativeTime(new Date(site.updatedAt), now)}
-            onPress={openSite}
-            onDelete={requestDeletion}
-          />
-        )}
+        renderItem={renderCard}
         ListEmptyComponent={emptyState}
       />
       <Caption isCentered style={[styles.disclaimer, { marginBottom: insets.bottom }]}>

@@ -11,6 +11,7 @@ import { TurnInstruction } from './TurnInstruction';
 
 import { AppText, Heading } from '@/components/common/AppText';
 import { Card, Divider } from '@/components/common/Card';
+import { Deferred } from '@/components/common/Deferred';
 import { HoldPhoneDrawing } from '@/components/drawings/AlignDrawings';
 import { useAlignState } from '@/hooks/useStoreState';
 
@@ -28,18 +29,20 @@ export function AzimuthStep(props: AlignProps): ReactElement {
         <Divider />
         <TargetFigures {...props} />
       </Card>
-      <HeadingChart plan={plan} target={target} />
-      <SunCheckCard {...props} />
-      {!isManual && (
-        <Card>
-          <Heading>How to hold the phone</Heading>
-          <HoldPhoneDrawing />
-          <AppText>
-            Flat in front of you, top edge pointing the way you face. Stand clear of the dish and of
-            steel: ladders, railings and vans all pull a compass.
-          </AppText>
-        </Card>
-      )}
+      <Deferred>
+        <HeadingChart plan={plan} target={target} />
+        <SunCheckCard {...props} />
+        {!isManual && (
+          <Card>
+            <Heading>How to hold the phone</Heading>
+            <HoldPhoneDrawing />
+            <AppText>
+              Flat in front of you, top edge pointing the way you face. Stand clear of the dish and
+              of steel: ladders, railings and vans all pull a compass.
+            </AppText>
+          </Card>
+        )}
+      </Deferred>{' '}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -12,12 +12,12 @@ import { SkyBackground } from './SkyBackground';
 import { CHART_STATUSES } from '@/constants/statuses';
 import type { ChartProjection } from '@/geometry/chartProjection';
 import { type ChartScene, projectSlots } from '@/geometry/chartScene';
-import { computeAzimuthTicks, computeElevationTicks } from '@/geometry/chartTicks';
+
 import type { Rect } from '@/geometry/labelLayout';
 import { buildObstructionPaths } from '@/geometry/obstructionPaths';
 import { countByStatus } from '@/geometry/sitePlan';
 import type { ChartPalette } from '@/styles/chartPalettes';
-import { AXIS_HEIGHT, layOutAzimuthLabels, layOutElevationLabels } from '@/utils/axisLabels';
+import { AXIS_HEIGHT, layOutAxes } from '@/utils/axisLabels';
 import { layOutSlotLabels } from '@/utils/slotLabels';
 
 export interface ArcChartProps {
@@ -56,12 +56,12 @@ export function ArcChart(props: ArcChartProps): ReactElement {
   } = props;
   const width = projection.width;
   const height = projection.height + AXIS_HEIGHT;
-  const azimuthTicks = computeAzimuthTicks(projection);
-  const elevationTicks = computeElevationTicks(projection);
-  const elevationLabels = layOutElevationLabels(elevationTicks, scene.minElevationDeg, projection);
-  const axisLabels = [...elevationLabels, ...layOutAzimuthLabels(azimuthTicks, projection)];
+  const axes = useMemo(
+    () => layOutAxes(projection, scene.minElevationDeg),
+    [projection, scene.minElevationDeg],
+  );
   const markers = projectSlots(scene.slots, projection);
-  const reservedAreas = elevationLabels.map((label) => label.rect).concat(controlArea ?? []);
+  const reservedAreas = axes.elevationLabels.map((label) => label.rect).concat(controlArea ?? []);
   const slotLabels = hidesSlotLabels
     ? []
     : layOutSlotLabels({ markers, selectedSlotId, bounds: projection, reservedAreas });
@@ -71,12 +71,7 @@ export function ArcChart(props: ArcChartProps): ReactElement {
       <SkyBackground palette={palette} />
       <View>
         <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
-          <GridLayer
-            azimuthTicks={azimuthTicks}
-            elevationTicks={elevationTicks}
-            projection={projection}
-            palette={palette}
-          />
+          <GridLayer axes={axes} projection={projection} palette={palette} />
           <ObstructionLayer
             paths={buildObstructionPaths(scene.edges, projection)}
             palette={palette}
@@ -89,12 +84,7 @@ export function ArcChart(props: ArcChartProps): ReactElement {
             palette={palette}
             selectedSlotId={selectedSlotId}
           />
-          <AxisLayer
-            labels={axisLabels}
-            minElevationDeg={scene.minElevationDeg}
-            projection={projection}
-            palette={palette}
-          />
+          <AxisLayer axes={axes} projection={projection} palette={palette} />
           {props.children}
         </Svg>
       </View>

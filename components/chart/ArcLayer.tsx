@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { ArcCurve } from '@/geometry/arcCurve';
@@ -14,7 +14,11 @@ interface ArcLayerProps {
 }
 
 /** The arc from horizon to horizon: solid inside the arc window, faint outside it. */
-export function ArcLayer({ arc, projection, palette }: ArcLayerProps): ReactElement {
+export const ArcLayer = memo(function ArcLayer({
+  arc,
+  projection,
+  palette,
+}: ArcLayerProps): ReactElement {
   const buildPath = (points: SkyPoint[]): string =>
     buildPolylinePath(points.map((point) => projection.projectPoint(point.azDeg, point.elDeg)));
 
@@ -30,4 +34,4 @@ export function ArcLayer({ arc, projection, palette }: ArcLayerProps): ReactElem
       <Path d={buildPath(arc.windowPoints)} fill="none" stroke={palette.line} strokeWidth={1.5} />
     </>
   );
-}
+});

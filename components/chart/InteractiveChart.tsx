@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ArcChart, type ArcChartProps } from './ArcChart';
+import { GestureSurface } from './GestureSurface';
 import { OverviewStrip } from './OverviewStrip';
 import { VIEW_SWITCH_SIZE, ViewSwitch } from './ViewSwitch';
 
@@ -52,11 +52,15 @@ export function InteractiveChart(props: InteractiveChartProps): ReactElement {
     fittedViewport,
     focusPoint,
   );
-  const projection = createChartProjection(viewport, {
-    width,
-    height: plotHeight,
-    paddingTop: VIEW_SWITCH_SIZE.height,
-  });
+  const projection = useMemo(
+    () =>
+      createChartProjection(viewport, {
+        width,
+        height: plotHeight,
+        paddingTop: VIEW_SWITCH_SIZE.height,
+      }),
+    [viewport, width, plotHeight],
+  );
   const gesture = useChartGestures(projection, updateViewport, { onTap, onDragStart });
 
   const zoomChart = useStableCallback((scale: number) => {
@@ -76,20 +80,19 @@ export function InteractiveChart(props: InteractiveChartProps): ReactElement {
 
   return (
     <View>
-      <GestureDetector gesture={gesture} touchAction={onDragStart ? 'none' : 'pan-y'}>
-        <View collapsable={false}>
-          <ArcChart
-            scene={scene}
-            projection={projection}
-            palette={palette}
-            selectedSlotId={props.selectedSlotId}
-            hidesSlotLabels={props.hidesSlotLabels}
-            controlArea={{ x: width - VIEW_SWITCH_SIZE.width, y: 0, ...VIEW_SWITCH_SIZE }}
-          >
-            {props.renderOverlay?.(projection)}
-          </ArcChart>
-        </View>
-      </GestureDetector>
+      <View>
+        <ArcChart
+          scene={scene}
+          projection={projection}
+          palette={palette}
+          selectedSlotId={props.selectedSlotId}
+          hidesSlotLabels={props.hidesSlotLabels}
+          controlArea={{ x: width - VIEW_SWITCH_SIZE.width, y: 0, ...VIEW_SWITCH_SIZE }}
+        >
+          {props.renderOverlay?.(projection)}
+        </ArcChart>
+        <GestureSurface gesture={gesture} touchAction={onDragStart ? 'none' : 'pan-y'} />
+      </View>
       <ViewSwitch value={view} onChange={selectView} />
       <OverviewStrip
         scene={overviewScene}

@@ -1,9 +1,10 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { ChartText } from './ChartText';
+import { GestureSurface } from './GestureSurface';
 import { SkyPicture } from './SkyPicture';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -67,7 +68,7 @@ const ZoomButton = memo(function ZoomButton(props: {
 });
 
 /** The whole sky with the viewport framed. With its buttons it replaces pinch and pan by taps. */
-export function OverviewStrip(props: OverviewStripProps): ReactElement {
+export const OverviewStrip = memo(function OverviewStrip(props: OverviewStripProps): ReactElement {
   const { scene, viewport, width, onSelectAzimuth, onZoom } = props;
   const palette = useChartPalette();
   const projection = useMemo(
@@ -96,17 +97,16 @@ export function OverviewStrip(props: OverviewStripProps): ReactElement {
   return (
     <View style={[styles.strip, { backgroundColor: palette.axis }]}>
       <ZoomButton isZoomIn={false} onZoom={onZoom} />
-      <GestureDetector gesture={tapGesture} touchAction="pan-y">
-        <View collapsable={false}>
-          <SkyPicture scene={scene} projection={projection} hidesMarkers />
-          <View style={[styles.frame, frame]} />
-          <CompassLabels projection={projection} />
-        </View>
-      </GestureDetector>
+      <View>
+        <SkyPicture scene={scene} projection={projection} hidesMarkers />
+        <View style={[styles.frame, frame]} />
+        <CompassLabels projection={projection} />
+        <GestureSurface gesture={tapGesture} touchAction="pan-y" />
+      </View>
       <ZoomButton isZoomIn onZoom={onZoom} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },

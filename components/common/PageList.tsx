@@ -36,7 +36,9 @@ export function PageList<Item>(props: PageListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollToTop = useCallback(() => listRef.current?.scrollToOffset({ offset: 0 }), []);
   useImperativeHandle(ref, () => ({ scrollToTop }));
-  useEffect(scrollToTop, [scrollToTop, scrollResetKey]);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) scrollToTop();
+  }, [scrollToTop, scrollResetKey]);
 
   return (
     <FlashList

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText, Caption, Heading } from '@/components/common/AppText';
 import { Card, Divider } from '@/components/common/Card';
+import { Deferred } from '@/components/common/Deferred';
 import { Logo } from '@/components/common/Logo';
 import { StatusChip } from '@/components/slots/StatusChip';
 import { ColorTokensContext } from '@/context/ColorTokensContext';
@@ -86,31 +87,33 @@ export function HandoffPreview({
           <Caption>{handoff.position}</Caption>
         </View>
         {chart}
-        <Legend />
-        <Heading>Pinned slots</Heading>
-        {handoff.slots.map((slot) => (
-          <SlotSection key={slot.id} slot={slot} />
-        ))}
-        <Caption>{handoff.slotsCaption}</Caption>
-        <Heading>Basis of these figures</Heading>
-        <Fields fields={handoff.basis} />
-        <Heading>Obstruction</Heading>
-        {handoff.outlines.map(({ title, vertices }) => (
-          <View key={title}>
-            <AppText variant="captionBold">{title}</AppText>
-            <AppText variant="caption">
-              {vertices.map((text) => text.replaceAll(' ', '\u00a0')).join(';  ')}
-            </AppText>
-          </View>
-        ))}
-        <Caption>{handoff.outlinesCaption}</Caption>
-        {handoff.note !== '' && (
-          <>
-            <Heading>Note</Heading>
-            <AppText>{handoff.note}</AppText>
-          </>
-        )}
-        <Caption style={styles.disclaimer}>{handoff.disclaimer}</Caption>
+        <Deferred>
+          <Legend />
+          <Heading>Pinned slots</Heading>
+          {handoff.slots.map((slot) => (
+            <SlotSection key={slot.id} slot={slot} />
+          ))}
+          <Caption>{handoff.slotsCaption}</Caption>
+          <Heading>Basis of these figures</Heading>
+          <Fields fields={handoff.basis} />
+          <Heading>Obstruction</Heading>
+          {handoff.outlines.map(({ title, vertices }) => (
+            <View key={title}>
+              <AppText variant="captionBold">{title}</AppText>
+              <AppText variant="caption">
+                {vertices.map((text) => text.replaceAll(' ', '\u00a0')).join(';  ')}
+              </AppText>
+            </View>
+          ))}
+          <Caption>{handoff.outlinesCaption}</Caption>
+          {handoff.note !== '' && (
+            <>
+              <Heading>Note</Heading>
+              <AppText>{handoff.note}</AppText>
+            </>
+          )}
+          <Caption style={styles.disclaimer}>{handoff.disclaimer}</Caption>
+        </Deferred>
       </Card>
     </ColorTokensContext>
   );

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { SlotDetails } from './SlotDetails';
 import { SlotSheetHeader } from './SlotSheetHeader';
 
+import { Deferred } from '@/components/common/Deferred';
 import { useColorTokens } from '@/context/ColorTokensContext';
 import type { PlannedSlot, SitePlan } from '@/geometry/sitePlan';
 import { GAP, PAGE_PADDING, PILL_RADIUS } from '@/styles/layout';
@@ -58,7 +59,9 @@ export function SlotSheet({ plan, planned, topInset, onSelect }: SlotSheetProps)
     >
       <SlotSheetHeader plan={plan} planned={planned} onSelect={onSelect} />
       <BottomSheetScrollView focusable contentContainerStyle={styles.content}>
-        <SlotDetails plan={plan} planned={planned} />
+        <Deferred>
+          <SlotDetails plan={plan} planned={planned} />
+        </Deferred>
       </BottomSheetScrollView>
     </BottomSheet>
   );

@@ -18,6 +18,12 @@
       #root {
         display: flex;
       }
+      /* A phone keeps a covered screen's layout. The web stack collapses it to zero height, in
+         which a recycling list would render every row. */
+      #root div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,15 @@
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
+import { Deferred } from '@/components/common/Deferred';
 import { LinkButton } from '@/components/common/LinkButton';
 import { PageList, type PageListRef } from '@/components/common/PageList';
 import { Screen } from '@/components/common/Screen';
@@ -26,6 +35,8 @@ import type { ChartStatus } from '@/types/slot';
 import { AXIS_HEIGHT } from '@/utils/axisLabels';
 import { formatPosition } from '@/utils/formatNumbers';
 
+const NO_SLOTS: PlannedSlot[] = [];
+
 export default function PlannerRoute(): ReactElement {
   return <SiteRoute screen={PlannerScreen} />;
 }
@@ -48,6 +59,9 @@ function PlannerScreen({ site }: SiteScreenProps): ReactElement {
       ),
     [plan, statusFilter],
   );
+
+  // The rows are mostly off the screen, so they follow the chart and the sheet by a frame.
+  const rowSlots = useDeferredValue(listedSlots, NO_SLOTS);
 
   const selectSlot = useStableCallback((slotId: string | null) => {
     Keyboard.dismiss();
@@ -92,7 +106,7 @@ function PlannerScreen({ site }: SiteScreenProps): ReactElement {
     >
       <PageList
         ref={listRef}
-        data={listedSlots}
+        data={rowSlots}
         keyExtractor={getSlotId}
         renderItem={renderRow}
         ListHeaderComponent={
@@ -105,20 +119,24 @@ function PlannerScreen({ site }: SiteScreenProps): ReactElement {
               onSelect={selectSlot}
               onFilter={setStatusFilter}
             />
-            <PlannerSections
-              plan={plan}
-              statusFilter={statusFilter}
-              onSelect={selectSlot}
-              onSearch={openSearch}
-            />
+            <Deferred>
+              <PlannerSections
+                plan={plan}
+                statusFilter={statusFilter}
+                onSelect={selectSlot}
+                onSearch={openSearch}
+              />
+            </Deferred>
           </>
         }
         ListFooterComponent={
-          <NearbyFooter
-            plan={plan}
-            statusFilter={statusFilter}
-            isEmpty={listedSlots.length === 0}
-          />
+          <Deferred>
+            <NearbyFooter
+              plan={plan}
+              statusFilter={statusFilter}
+              isEmpty={listedSlots.length === 0}
+            />
+          </Deferred>
         }
       />
       {selected && (

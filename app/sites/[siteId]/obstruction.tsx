@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/common/Button';
+import { Deferred } from '@/components/common/Deferred';
 import { LinkButton } from '@/components/common/LinkButton';
 import { Notice } from '@/components/common/Notice';
 import { ScrollScreen } from '@/components/common/Screen';
@@ -117,8 +118,10 @@ function ObstructionScreen({ site }: SiteScreenProps): ReactElement {
           message="It is only as good as the compass, which can be 5–10° out."
         />
       )}
-      <OutlineCard draft={draft} editDraft={editDraft} />
-      <AddOutlineCard outlineCount={outlines.length} editDraft={editDraft} onOpenTool={setTool} />
+      <Deferred>
+        <OutlineCard draft={draft} editDraft={editDraft} />
+        <AddOutlineCard outlineCount={outlines.length} editDraft={editDraft} onOpenTool={setTool} />
+      </Deferred>
     </ScrollScreen>
   );
 }
