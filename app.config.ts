@@ -19,10 +19,12 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',

@@ -20,7 +20,8 @@ function createProject(displayName, platform, testMatch) {
 const PLATFORM_TESTS = ['<rootDir>/test/{app,device}/**/*.test.{ts,tsx}'];
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first screen test of each worker also transforms every route.
+  testTimeout: 240_000,
   projects: [
     createProject('ios', 'ios', PLATFORM_TESTS),
     createProject('android', 'android', PLATFORM_TESTS),

@@ -10,6 +10,8 @@ export default defineConfig({
   outputDir: 'output/playwright',
   fullyParallel: true,
   workers: '75%',
+  // Touch input is timed by the browser, so a stalled machine can turn a tap into a long press.
+  retries: process.env.CI ? 2 : 0,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

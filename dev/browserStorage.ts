@@ -13,7 +13,9 @@ interface StoredData {
 
 /** Controls that survive a reload, so that a failure at launch can be simulated. */
 export function createStoredControls(): FakeControls {
-  const controls = createFakeControls(JSON.parse(sessionStorage.getItem(CONTROLS_KEY) ?? '{}'));
+  const storedValues = JSON.parse(sessionStorage.getItem(CONTROLS_KEY) ?? '{}');
+  // Raised, so that the camera starts on the skyline and not on the ground.
+  const controls = createFakeControls({ pitchDeg: 20, ...storedValues });
   controls.subscribe((values) => sessionStorage.setItem(CONTROLS_KEY, JSON.stringify(values)));
   return controls;
 }

@@ -39,7 +39,7 @@ const SAMPLE_SITES: SampleSite[] = [
     name: 'Berlin balcony',
     lat: 52.52,
     lon: 13.405,
-    pins: ['e019.2', 'e013.0', 'w030.0'],
+    pins: ['e019.2', 'e013.0', 'e042.0'],
     outlines: [
       createStructureOutline({ bearingDeg: 150, distance: 14, width: 5, height: 8 }),
       createEavesOutline({ facingDeg: 170, projection: 0.5, height: 0.4 }),

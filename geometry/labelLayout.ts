@@ -24,32 +24,32 @@ export interface PlacedLabel<Request> {
   rect: Rect;
 }
 
-/** A direction from the anchor, in half label sizes, and the gap to the label's near side. */
-type Placement = readonly [directionX: number, directionY: number, gap: number];
+interface Placement {
+  /** From the anchor to the label's center, in half label sizes. */
+  direction: ScreenPoint;
+  /** From the anchor to the label's near side. */
+  gap: number;
+}
 
-const DIRECTIONS = [
-  [0, -1],
-  [0, 1],
-  [-0.8, -1],
-  [0.8, -1],
-  [-0.8, 1],
-  [0.8, 1],
-  [1, 0],
-  [-1, 0],
-  [1.3, -1],
-  [-1.3, -1],
-  [1.3, 1],
-  [-1.3, 1],
+const ABOVE_AND_BELOW = [
+  { x: 0, y: -1 },
+  { x: 0, y: 1 },
 ];
-const REQUIRED_PLACEMENTS = [16, 28, 40, 52, 64, 88, 112].flatMap((gap) =>
-  DIRECTIONS.map(([x, y]): Placement => [x, y, gap]),
+const BESIDE = [
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+];
+const DIAGONAL = [-0.8, 0.8, -1.3, 1.3].flatMap((x) => ABOVE_AND_BELOW.map(({ y }) => ({ x, y })));
+
+function createPlacements(gaps: number[], directions: ScreenPoint[]): Placement[] {
+  return gaps.flatMap((gap) => directions.map((direction) => ({ direction, gap })));
+}
+
+const REQUIRED_PLACEMENTS = createPlacements(
+  [16, 28, 40, 52, 64, 88, 112],
+  [...ABOVE_AND_BELOW, ...DIAGONAL, ...BESIDE],
 );
-const OPTIONAL_PLACEMENTS: Placement[] = [
-  [0, -1, 15],
-  [0, 1, 15],
-  [1, 0, 13],
-  [-1, 0, 13],
-];
+const OPTIONAL_PLACEMENTS = createPlacements([14], [...ABOVE_AND_BELOW, ...BESIDE]);
 
 const BOUNDS_INSET = 3;
 const LABEL_GAP = 3;
@@ -62,27 +62,41 @@ export function layOutLabels<Request extends LabelRequest>(
   input: LabelLayoutInput<Request>,
 ): PlacedLabel<Request>[] {
   const { requests, bounds, markers } = input;
-  const labelAreas = [...input.reservedAreas];
-  const labelAndLeaderAreas = [...input.reservedAreas];
   const labels: PlacedLabel<Request>[] = [];
+  const labelAreas = [...input.reservedAreas];
+  const leaderAreas: Rect[] = [];
   const labeledAnchors: ScreenPoint[] = [];
 
   for (const request of requests) {
-    if (!request.isRequired && isNearAnyPoint(request.anchor, labeledAnchors)) continue;
+    const { anchor, isRequired } = request;
+    if (!isRequired && isNearAnyPoint(anchor, labeledAnchors)) continue;
 
-    const rect = request.isRequired
-      ? (findFreeRect(request, REQUIRED_PLACEMENTS, bounds, labelAndLeaderAreas, markers) ??
-        findFreeRect(request, REQUIRED_PLACEMENTS, bounds, labelAreas, markers) ??
-        findFreeRect(request, REQUIRED_PLACEMENTS, bounds, labelAreas, [request.anchor]))
-      : findFreeRect(request, OPTIONAL_PLACEMENTS, bounds, labelAndLeaderAreas, markers);
+    const avoidsLabels = (rect: Rect): boolean =>
+      !overlapsAnyArea(rect, labelAreas) && !coversAnyMarker(rect, [anchor]);
+    const avoidsMarkers = (rect: Rect): boolean =>
+      avoidsLabels(rect) && !coversAnyMarker(rect, markers);
+    const avoidsLeaders = (rect: Rect): boolean =>
+      avoidsMarkers(rect) &&
+      !overlapsAnyArea(rect, leaderAreas) &&
+      !overlapsAnyArea(getLeaderArea(anchor, rect), labelAreas);
+
+    const rect = isRequired
+      ? (findRect(request, REQUIRED_PLACEMENTS, bounds, avoidsLeaders) ??
+        findRect(request, REQUIRED_PLACEMENTS, bounds, avoidsMarkers) ??
+        findRect(request, REQUIRED_PLACEMENTS, bounds, avoidsLabels))
+      : findRect(request, OPTIONAL_PLACEMENTS, bounds, avoidsLeaders);
     if (!rect) continue;
 
     labels.push({ request, rect });
-    labeledAnchors.push(request.anchor);
     labelAreas.push(rect);
-    labelAndLeaderAreas.push(rect, getLeaderArea(request.anchor, rect));
+    leaderAreas.push(getLeaderArea(anchor, rect));
+    labeledAnchors.push(anchor);
   }
   return labels;
+}
+
+export function isInsideRect({ x, y }: ScreenPoint, rect: Rect): boolean {
+  return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }
 
 /** The point of a label at which its leader line ends. */
@@ -105,21 +119,20 @@ function getLeaderArea(anchor: ScreenPoint, rect: Rect): Rect {
   };
 }
 
-function findFreeRect(
+function findRect(
   { anchor, width, height }: LabelRequest,
   placements: readonly Placement[],
   bounds: Size,
-  occupiedAreas: readonly Rect[],
-  markers: readonly ScreenPoint[],
+  isAcceptable: (rect: Rect) => boolean,
 ): Rect | undefined {
-  for (const [directionX, directionY, gap] of placements) {
-    const centerX = anchor.x + directionX * (width / 2 + (directionY === 0 ? gap : 0));
+  for (const { direction, gap } of placements) {
+    const centerX = anchor.x + direction.x * (width / 2 + (direction.y === 0 ? gap : 0));
     const x = clamp(centerX - width / 2, BOUNDS_INSET, bounds.width - BOUNDS_INSET - width);
-    const y = anchor.y + directionY * (height / 2 + gap) - height / 2;
+    const y = anchor.y + direction.y * (height / 2 + gap) - height / 2;
     if (y < BOUNDS_INSET || y + height > bounds.height - BOUNDS_INSET) continue;
 
     const rect = { x, y, width, height };
-    if (!overlapsAnyArea(rect, occupiedAreas) && !coversAnyMarker(rect, markers)) return rect;
+    if (isAcceptable(rect)) return rect;
   }
   return undefined;
 }

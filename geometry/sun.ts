@@ -16,7 +16,7 @@ const SEARCH_STEP_MS = 10 * 60_000;
 const MAX_PASS_SEPARATION_DEG = 1;
 
 /** Above this elevation a shadow is too short to give a bearing. */
-export const MAX_SHADOW_SUN_EL_DEG = 70;
+const MAX_SHADOW_SUN_EL_DEG = 70;
 
 export function getSunPosition(site: GeoPosition, date: Date): SkyPoint {
   const { azimuth, altitude } = getPosition(date, site.lat, site.lon);

@@ -52,6 +52,7 @@ export function useCreatePdf(options: CreatePdfOptions): {
       onSaved();
       // A cancelled share looks like a completed one, so this never says "sent".
       showToast('PDF created');
+      setIsCreating(false);
       if (navigation.isFocused()) {
         await sharePdf(
           path,

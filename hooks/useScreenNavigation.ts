@@ -1,4 +1,5 @@
 import { type Href, router, useNavigation } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { useStableCallback } from './useStableCallback';
 
@@ -12,7 +13,9 @@ export function useScreenNavigation(): ScreenNavigation {
   const navigation = useNavigation();
 
   const openRoute = useStableCallback((href: Href) => {
-    if (navigation.isFocused()) router.navigate(href);
+    if (!navigation.isFocused()) return;
+    Keyboard.dismiss();
+    router.navigate(href);
   });
 
   const goBack = useStableCallback(() => {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 export interface DialogAction {
@@ -8,6 +9,7 @@ export interface DialogAction {
 
 export interface Dialog {
   title: string;
+  illustration?: ReactNode;
   message: string;
   actions: DialogAction[];
   /** The label of the button that only closes the dialog. */

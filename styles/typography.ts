@@ -17,6 +17,7 @@ export const TEXT_STYLES = {
   bodyBold: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionBold: { fontFamily: FONTS.bold, fontSize: 13, lineHeight: 18 },
+  smallCaption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
   mono: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;

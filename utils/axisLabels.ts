@@ -65,6 +65,11 @@ function layOutAzimuthLabels(ticks: readonly Tick[], projection: ChartProjection
   return labels;
 }
 
+/** The parts of the plot that slot labels must avoid. */
+export function getReservedAreas(axes: Axes, controlArea: Rect | undefined): Rect[] {
+  return axes.elevationLabels.map((label) => label.rect).concat(controlArea ?? []);
+}
+
 export function layOutAxes(projection: ChartProjection, minElevationDeg: number): Axes {
   const azimuthTicks = computeAzimuthTicks(projection);
   const elevationTicks = computeElevationTicks(projection);

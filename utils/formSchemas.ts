@@ -1,7 +1,7 @@
 import { z } from 'zod/mini';
 
 import { formatInteger } from './formatNumbers';
-import { type Axis, parseCoordinatePair } from './parseCoordinate';
+import { type Axis, findPairProblem } from './parseCoordinate';
 import { parseSignedInput, type SignedInput } from './signedInput';
 import { countCharacters } from './text';
 
@@ -18,17 +18,17 @@ function createNameSchema(emptyMessage: string, maxLength: number): z.ZodMiniTyp
   return z.string().check(z.trim(), z.minLength(1, emptyMessage), limitLength(maxLength));
 }
 
-function createCoordinateSchema(axis: Axis): z.ZodMiniType<number, SignedInput> {
+function createCoordinateSchema(
+  axis: Axis,
+  { explainsPairs = false } = {},
+): z.ZodMiniType<number, SignedInput> {
   return z.pipe(
     z.custom<SignedInput>(),
     z.transform((input, context) => {
       const parsed = parseSignedInput(input, axis);
       if (parsed.ok) return parsed.valueDeg;
 
-      const isPair = parseCoordinatePair(input.text).ok;
-      const message = isPair
-        ? 'This looks like two values. Enter only one here'
-        : parsed.errorMessage;
+      const message = (explainsPairs ? findPairProblem(input.text) : null) ?? parsed.errorMessage;
       context.issues.push({ code: 'custom', message, input });
       return z.NEVER;
     }),
@@ -39,8 +39,8 @@ export const noteSchema = z.string().check(limitLength(MAX_NOTE_LENGTH));
 
 export const siteFormSchema = z.object({
   name: createNameSchema('Enter a name', MAX_SITE_NAME_LENGTH),
-  lat: createCoordinateSchema('lat'),
-  lon: createCoordinateSchema('lon'),
+  lat: createCoordinateSchema('lat', { explainsPairs: true }),
+  lon: createCoordinateSchema('lon', { explainsPairs: true }),
   locationAccuracyM: z.nullable(z.number()),
   note: noteSchema,
 });

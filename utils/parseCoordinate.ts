@@ -33,6 +33,7 @@ const SPACED_ANGLE = new RegExp(`^${NUMBER} ${NUMBER}(?: ${NUMBER})?$`);
 const AMBIGUOUS_PAIR = /^[+-]?\d+(?:[ ,]+\d+| \d+[.,]\d+)$/;
 
 const FORMAT_FAILURE = createFailure('Use degrees, like 51.5 or 51°30′26″');
+const NOT_A_PAIR_FAILURE = createFailure('Use a latitude and a longitude, like 51.5, −0.1');
 
 function parseMagnitude(text: string, hasLetter: boolean): ParsedCoordinate {
   // Without a hemisphere letter, numbers separated by spaces may be a latitude and a longitude.
@@ -103,10 +104,10 @@ export function parseCoordinatePair(text: string): ParsedCoordinatePair {
   const normalized = normalizeNumericText(text)
     .toUpperCase()
     .replace(/^[([] ?(.*?) ?[)\]]$/, '$1');
-  if (parseDirectedAngle(normalized).ok) return createFailure('This is one value, not a pair');
+  if (parseDirectedAngle(normalized).ok) return NOT_A_PAIR_FAILURE;
 
   const pairs = normalized.length <= MAX_PAIR_LENGTH ? findAnglePairs(normalized) : [];
-  if (pairs.length === 0) return createFailure('Use a latitude and a longitude, like 51.5, −0.1');
+  if (pairs.length === 0) return NOT_A_PAIR_FAILURE;
   if (pairs.length > 1 || AMBIGUOUS_PAIR.test(normalized)) {
     return createFailure(
       'This can be read in more than one way. Separate the pair with a semicolon',
@@ -119,4 +120,11 @@ export function parseCoordinatePair(text: string): ParsedCoordinatePair {
   if (!lat.ok) return lat;
   if (!lon.ok) return lon;
   return { ok: true, lat: lat.valueDeg, lon: lon.valueDeg };
+}
+
+/** Why text that holds two angles cannot stay in one field; null if it does not hold two. */
+export function findPairProblem(text: string): string | null {
+  const pair = parseCoordinatePair(text);
+  if (pair.ok) return 'This looks like two values. Enter only one here';
+  return pair === NOT_A_PAIR_FAILURE ? null : pair.errorMessage;
 }

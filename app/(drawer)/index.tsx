@@ -103,5 +103,5 @@ export default function SitesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: PAGE_PADDING, paddingVertical: 6 },
-  disclaimer: { paddingHorizontal: 36, paddingVertical: 8 },
+  disclaimer: { paddingHorizontal: 24, paddingVertical: 8 },
 });

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AlignFooter } from './AlignFooter';
 import { CameraNotice, TargetNotice } from './AlignNotices';
@@ -22,6 +23,7 @@ import { useCompassFallback } from '@/hooks/useCompassFallback';
 import { useHeadingSensors } from '@/hooks/useHeadingSensors';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useMagneticField } from '@/hooks/useMagneticField';
+import { useAlignState } from '@/hooks/useStoreState';
 
 type Step = 'azimuth' | 'elevation' | 'skew';
 
@@ -46,6 +48,13 @@ export function AlignGuide({ plan, target, onSelectTarget }: AlignGuideProps): R
   useHeadingSensors(isActive, field);
   useCompassFallback(isActive);
 
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isTracing = useAlignState((state) => state.tracedCorners !== null);
+  // The viewfinder and the camera's notices are at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [isCameraOn, isTracing, problem]);
+
   const alignProps = { plan, target, field };
   const cameraToggle = (
     <LinkButton
@@ -58,6 +67,7 @@ export function AlignGuide({ plan, target, onSelectTarget }: AlignGuideProps): R
 
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       header={<ScreenHeader title="Align" subtitle={plan.site.name} action={cameraToggle} />}
       footer={
         <AlignFooter
@@ -74,6 +84,7 @@ export function AlignGuide({ plan, target, onSelectTarget }: AlignGuideProps): R
         <CameraStep {...alignProps} isActive={isActive} onFailure={reportFailure} />
       ) : (
         <>
+          <SlotCautions plan={plan} planned={target} />
           <SegmentedControl
             label="Step"
             segments={STEP_SEGMENTS}
@@ -86,7 +97,7 @@ export function AlignGuide({ plan, target, onSelectTarget }: AlignGuideProps): R
           {step === 'skew' && <SkewStep {...alignProps} />}
         </>
       )}
-      <SlotCautions plan={plan} planned={target} />
+
       <DeclinationNotice field={field} />
       <Caption isCentered>{SHORT_DISCLAIMER}</Caption>
     </ScrollScreen>

@@ -34,6 +34,7 @@ interface SkyLayersProps {
 }
 
 const ARROW_INSET = { width: 24, height: CAPTION_HEIGHTS.top + 22 };
+const CROSSHAIR_SIZE = 68;
 const ARROW_PATH = 'M0 -16L14 12L0 5L-14 12Z';
 
 function SkyLayers({ scene, camera, target }: SkyLayersProps): ReactElement {
@@ -46,6 +47,12 @@ function SkyLayers({ scene, camera, target }: SkyLayersProps): ReactElement {
     hasLongitudes: false,
     bounds: camera,
     reservedAreas: [
+      {
+        x: width / 2 - CROSSHAIR_SIZE / 2,
+        y: height / 2 - CROSSHAIR_SIZE / 2,
+        width: CROSSHAIR_SIZE,
+        height: CROSSHAIR_SIZE,
+      },
       { x: 0, y: 0, width, height: CAPTION_HEIGHTS.top },
       { x: 0, y: height - CAPTION_HEIGHTS.bottom, width, height: CAPTION_HEIGHTS.bottom },
     ],

@@ -11,6 +11,7 @@ import { TargetFigures } from './TargetFigures';
 import { TraceCard } from './TraceCard';
 
 import { Card } from '@/components/common/Card';
+import { SlotCautions } from '@/components/slots/SlotCautions';
 import { useChartPalette } from '@/context/ColorTokensContext';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useAlignState } from '@/hooks/useStoreState';
@@ -40,6 +41,7 @@ export function CameraStep({ isActive, onFailure, ...alignProps }: CameraStepPro
         <CameraOverlay plan={plan} target={target} size={size} />
         <CameraCaption key={target.slotId} targetAzDeg={target.azTrueDeg} field={field} />
       </Card>
+      <SlotCautions plan={plan} planned={target} />
       <CompassNotice />
       {isManual ? (
         <Card>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ChoicePill } from '@/components/common/ChoicePill';
 import type { PlannedSlot } from '@/geometry/sitePlan';
@@ -15,7 +15,7 @@ interface TargetPillsProps {
 
 export function TargetPills({ slots, targetId, onSelect }: TargetPillsProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Target" style={styles.row}>
+    <View role="radiogroup" aria-label="Target" style={layout.wrapRow}>
       {slots.map(({ slot }) => (
         <ChoicePill
           key={slot.id}
@@ -23,13 +23,8 @@ export function TargetPills({ slots, targetId, onSelect }: TargetPillsProps): Re
           subtitle={formatEastWest(slot.orbitalLonDeg)}
           isSelected={slot.id === targetId}
           onPress={() => onSelect(slot.id)}
-          style={layout.fill}
         />
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-});

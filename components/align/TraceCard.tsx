@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { NavigationRow } from '@/components/common/NavigationRow';
 import { Notice } from '@/components/common/Notice';
+import { TraceDrawing } from '@/components/drawings/AlignDrawings';
 import { MAX_OUTLINE_COUNT } from '@/constants/limits';
 import { useStores } from '@/context/StoresContext';
 import { useAlignState, useShowDialog } from '@/hooks/useStoreState';
@@ -26,7 +27,8 @@ export function TraceCard({ site }: { site: Site }): ReactElement {
     }
     showDialog({
       title: 'Trace the skyline',
-      message: `${INSTRUCTIONS}\n\n${CAVEAT} You will review it before it is saved.`,
+      illustration: <TraceDrawing />,
+      message: `${INSTRUCTIONS} ${CAVEAT}`,
       actions: [
         { label: 'Start tracing', onPress: () => alignStore.setState({ tracedCorners: [] }) },
       ],

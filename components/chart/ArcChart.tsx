@@ -12,12 +12,11 @@ import { SkyBackground } from './SkyBackground';
 import { CHART_STATUSES } from '@/constants/statuses';
 import type { ChartProjection } from '@/geometry/chartProjection';
 import { type ChartScene, projectSlots } from '@/geometry/chartScene';
-
 import type { Rect } from '@/geometry/labelLayout';
 import { buildObstructionPaths } from '@/geometry/obstructionPaths';
 import { countByStatus } from '@/geometry/sitePlan';
 import type { ChartPalette } from '@/styles/chartPalettes';
-import { AXIS_HEIGHT, layOutAxes } from '@/utils/axisLabels';
+import { AXIS_HEIGHT, getReservedAreas, layOutAxes } from '@/utils/axisLabels';
 import { layOutSlotLabels } from '@/utils/slotLabels';
 
 export interface ArcChartProps {
@@ -61,7 +60,7 @@ export function ArcChart(props: ArcChartProps): ReactElement {
     [projection, scene.minElevationDeg],
   );
   const markers = projectSlots(scene.slots, projection);
-  const reservedAreas = axes.elevationLabels.map((label) => label.rect).concat(controlArea ?? []);
+  const reservedAreas = getReservedAreas(axes, controlArea);
   const slotLabels = hidesSlotLabels
     ? []
     : layOutSlotLabels({ markers, selectedSlotId, bounds: projection, reservedAreas });

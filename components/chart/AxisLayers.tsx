@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Line, Path, Rect } from 'react-native-svg';
 
+import { ChartText } from './ChartText';
+
 import type { ChartProjection } from '@/geometry/chartProjection';
 import type { ChartPalette } from '@/styles/chartPalettes';
 import { type Axes, AXIS_HEIGHT } from '@/utils/axisLabels';
-
-import { ChartText } from './ChartText';
 
 interface AxisLayerProps {
   axes: Axes;

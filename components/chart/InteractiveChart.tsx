@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ArcChart, type ArcChartProps } from './ArcChart';
 import { GestureSurface } from './GestureSurface';
 import { OverviewStrip } from './OverviewStrip';
-import { VIEW_SWITCH_SIZE, ViewSwitch } from './ViewSwitch';
+import { getViewSwitchArea, VIEW_SWITCH_SIZE, ViewSwitch } from './ViewSwitch';
 
 import { useChartPalette } from '@/context/ColorTokensContext';
 import { findNearestArcPoint } from '@/geometry/arcCurve';
@@ -87,7 +87,7 @@ export function InteractiveChart(props: InteractiveChartProps): ReactElement {
           palette={palette}
           selectedSlotId={props.selectedSlotId}
           hidesSlotLabels={props.hidesSlotLabels}
-          controlArea={{ x: width - VIEW_SWITCH_SIZE.width, y: 0, ...VIEW_SWITCH_SIZE }}
+          controlArea={getViewSwitchArea(width)}
         >
           {props.renderOverlay?.(projection)}
         </ArcChart>

@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { useChartPalette } from '@/context/ColorTokensContext';
+import type { Rect } from '@/geometry/labelLayout';
 import type { ChartView } from '@/hooks/useChartViewport';
 import { layout, PILL_RADIUS, TOUCH_TARGET } from '@/styles/layout';
 
 /** The size is fixed, whatever the font scale, so that chart labels can avoid it. */
 export const VIEW_SWITCH_SIZE = { width: 130, height: TOUCH_TARGET };
+
+export function getViewSwitchArea(chartWidth: number): Rect {
+  return { x: chartWidth - VIEW_SWITCH_SIZE.width, y: 0, ...VIEW_SWITCH_SIZE };
+}
 
 const VIEWS: { view: ChartView; label: string; width: number }[] = [
   { view: 'arc', label: 'Arc', width: 48 },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -12,7 +12,6 @@ interface ChoicePillProps {
   subtitle?: string;
   isSelected: boolean;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** One option of a radio group that sits directly on the page. */
@@ -21,7 +20,6 @@ export function ChoicePill({
   subtitle,
   isSelected,
   onPress,
-  style,
 }: ChoicePillProps): ReactElement {
   const colors = useColorTokens();
   const color = isSelected ? 'onFill' : 'link';
@@ -35,7 +33,6 @@ export function ChoicePill({
         layout.centered,
         styles.pill,
         { backgroundColor: isSelected ? colors.button : colors.card },
-        style,
       ]}
     >
       <AppText variant="bodyBold" color={color} numberOfLines={1} style={styles.title}>

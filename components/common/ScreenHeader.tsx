@@ -41,17 +41,24 @@ export function MenuButton(): ReactElement {
   return <IconButton label="Open menu" icon="menu" color="heading" size={28} onPress={openMenu} />;
 }
 
+/** Like a system navigation bar, its title keeps its size, so that large text does not cut it. */
 export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { title, subtitle, leading = <BackButton />, action } = props;
   return (
-    <View style={styles.header}>
+    <View role="banner" style={styles.header}>
       {leading}
       <View style={[layout.fill, styles.titles]}>
-        <AppText variant="title" color="heading" role="heading" numberOfLines={1}>
+        <AppText
+          variant="title"
+          color="heading"
+          role="heading"
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="mono" color="secondaryText" numberOfLines={1}>
+          <AppText variant="mono" color="secondaryText" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -25,12 +25,12 @@ export function ComparisonTable({ plan, onUnpin }: ComparisonTableProps): ReactE
         return (
           <Fragment key={planned.slotId}>
             {index > 0 && <Divider />}
-            <View style={layout.tightStack}>
+            <View>
               <View style={styles.titleRow}>
-                <View style={[layout.fill, layout.spreadRow]}>
+                <View style={layout.fill}>
                   <SlotName slot={planned.slot} />
-                  <StatusChip status={planned.status} />
                 </View>
+                <StatusChip status={planned.status} />
                 <IconButton
                   label={`Unpin ${name}`}
                   icon="close"
@@ -52,5 +52,5 @@ export function ComparisonTable({ plan, onUnpin }: ComparisonTableProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -12, marginVertical: -7 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -12, marginTop: -7 },
 });

@@ -128,3 +128,27 @@ export function FaceAngleDrawing({
     </Drawing>
   );
 }
+
+export function TraceDrawing(): ReactElement {
+  const corners = [
+    { x: 60, y: 66 },
+    { x: 118, y: 26 },
+  ];
+  return (
+    <Drawing height={100} label="A roofline with two corners marked and the crosshair on the next">
+      <Shape d="M60 100V66L118 26L176 66H232V100" stroke="secondaryText" fill="divider" />
+      <Shape d="M60 66L118 26L176 66" stroke="accent" width={3} />
+      <Shape d={buildCirclesPath(corners, 6)} stroke="accent" fill="card" width={2.5} />
+      <Shape d="M154 66H168M184 66H198M176 44V58M176 74V88" stroke="link" width={3} />
+      <Annotation x={46} y={58}>
+        1
+      </Annotation>
+      <Annotation x={118} y={10}>
+        2
+      </Annotation>
+      <Annotation x={194} y={48}>
+        3
+      </Annotation>
+    </Drawing>
+  );
+}

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import type { MeasurementTool } from './measurementTools';
 
-import { Caption } from '@/components/common/AppText';
+import { AppText, Caption } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { FormFooter } from '@/components/common/FormFooter';
 import { HandCompassSwitch } from '@/components/common/HandCompassSwitch';
 import { LengthUnitControl } from '@/components/common/LengthUnitControl';
-import { Notice } from '@/components/common/Notice';
 import { NumberField } from '@/components/common/NumberField';
 import { ScrollScreen } from '@/components/common/Screen';
 import { BackButton, ScreenHeader } from '@/components/common/ScreenHeader';
@@ -32,15 +31,11 @@ interface MeasurementScreenProps {
   onClose: () => void;
 }
 
-function describeOutline({ kind, vertices }: Outline): { title: string; message: string } {
+function describeOutline({ kind, vertices }: Outline): string {
   const peak = formatAngle(Math.max(...vertices.map((vertex) => vertex.elDeg)));
-  return {
-    title:
-      kind === 'skyline'
-        ? `Blocks up to ${peak}`
-        : `Blocks everything above ${peak} straight ahead`,
-    message: `From true azimuth ${formatAzimuth(vertices[0].azDeg)} clockwise to ${formatAzimuth(vertices[vertices.length - 1].azDeg)}.`,
-  };
+  if (kind === 'overhang') return `Blocks everything above ${peak} straight ahead`;
+  const [first, last] = [vertices[0], vertices[vertices.length - 1]];
+  return `Blocks up to ${peak}, from ${formatAzimuth(first.azDeg)} to ${formatAzimuth(last.azDeg)} true`;
 }
 
 export function MeasurementScreen({
@@ -84,7 +79,11 @@ export function MeasurementScreen({
       }
       footer={
         <View style={layout.stack}>
-          {outline && <Notice {...describeOutline(outline)} />}
+          {outline && (
+            <AppText variant="captionBold" color="heading" isCentered aria-live="polite">
+              {describeOutline(outline)}
+            </AppText>
+          )}
           <FormFooter
             submitLabel="Add to chart"
             canSubmit={outline !== null}

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StatusFilter } from './StatusFilter';
 
 import { InteractiveChart } from '@/components/chart/InteractiveChart';
+import { getViewSwitchArea } from '@/components/chart/ViewSwitch';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { NO_GEOSTATIONARY_VIEW } from '@/constants/messages';
@@ -11,7 +12,14 @@ import {
   findNearestIndex,
   type ScreenPoint,
 } from '@/geometry/chartProjection';
-import { createChartScene, fitScene, getSkyPoint, projectSlots } from '@/geometry/chartScene';
+import {
+  createChartScene,
+  fitScene,
+  getSkyPoint,
+  projectSlots,
+  type SlotMarker,
+} from '@/geometry/chartScene';
+import { isInsideRect } from '@/geometry/labelLayout';
 import {
   getChartSlots,
   isAboveHorizon,
@@ -20,6 +28,8 @@ import {
 } from '@/geometry/sitePlan';
 import { FINGER_REACH } from '@/styles/layout';
 import type { ChartStatus } from '@/types/slot';
+import { getReservedAreas, layOutAxes } from '@/utils/axisLabels';
+import { layOutSlotLabels } from '@/utils/slotLabels';
 
 interface PlannerChartProps {
   plan: SitePlan;
@@ -47,10 +57,18 @@ export const PlannerChart = memo(function PlannerChart(props: PlannerChartProps)
   );
   const scene = createChartScene(plan, slots);
 
-  function selectNearestSlot(point: ScreenPoint, projection: ChartProjection): void {
+  function selectTappedSlot(point: ScreenPoint, projection: ChartProjection): void {
     const markers = projectSlots(slots, projection);
-    const index = findNearestIndex(markers, point, FINGER_REACH);
-    onSelect(index === -1 ? null : markers[index].planned.slotId);
+    const axes = layOutAxes(projection, scene.minElevationDeg);
+    const labels = layOutSlotLabels({
+      markers,
+      selectedSlotId: selected?.slotId ?? null,
+      bounds: projection,
+      reservedAreas: getReservedAreas(axes, getViewSwitchArea(projection.width)),
+    });
+    const label = labels.find(({ rect }) => isInsideRect(point, rect));
+    const marker: SlotMarker | undefined = markers[findNearestIndex(markers, point, FINGER_REACH)];
+    onSelect(label?.request.slotId ?? marker?.planned.slotId ?? null);
   }
 
   return (
@@ -61,7 +79,7 @@ export const PlannerChart = memo(function PlannerChart(props: PlannerChartProps)
         focusPoint={selected && isAboveHorizon(selected) ? getSkyPoint(selected) : null}
         plotHeight={plotHeight}
         selectedSlotId={selected?.slotId}
-        onTap={selectNearestSlot}
+        onTap={selectTappedSlot}
       />
       <StatusFilter slots={plan.nearbySlots} value={statusFilter} onChange={onFilter} />
     </Card>

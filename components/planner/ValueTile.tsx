@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '@/components/common/AppText';
 import { useColorTokens } from '@/context/ColorTokensContext';
+import { useIsNarrow } from '@/hooks/useContentWidth';
 import { ROW_RADIUS } from '@/styles/layout';
 
 interface ValueTileProps {
@@ -14,6 +15,7 @@ interface ValueTileProps {
 
 export function ValueTile({ label, value, detail, glyph }: ValueTileProps): ReactElement {
   const colors = useColorTokens();
+  const isNarrow = useIsNarrow();
   return (
     <View accessible style={[styles.tile, { backgroundColor: colors.tile }]}>
       <View style={styles.figureRow}>
@@ -29,7 +31,7 @@ export function ValueTile({ label, value, detail, glyph }: ValueTileProps): Reac
             {value}
           </AppText>
         </View>
-        {glyph}
+        {glyph && <View style={isNarrow ? styles.smallGlyph : styles.glyph}>{glyph}</View>}
       </View>
       <Caption>{detail}</Caption>
     </View>
@@ -50,5 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  glyph: { width: 42, height: 42 },
+  smallGlyph: { width: 30, height: 30 },
   longValue: { paddingVertical: 4 },
 });

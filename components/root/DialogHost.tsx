@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
@@ -12,6 +12,11 @@ import { GAP, layout } from '@/styles/layout';
 export function DialogHost(): ReactElement | null {
   const colors = useColorTokens();
   const { dialog, closeDialog } = useStore(useStores().dialogStore);
+  // An open keyboard would cover the dialog's buttons.
+  useEffect(() => {
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
+
   if (!dialog) return null;
 
   return (
@@ -31,6 +36,7 @@ export function DialogHost(): ReactElement | null {
             <AppText variant="title" color="heading" role="heading">
               {dialog.title}
             </AppText>
+            {dialog.illustration}
             <AppText color="secondaryText">{dialog.message}</AppText>
           </ScrollView>
           {dialog.actions.map((action) => (

@@ -10,7 +10,7 @@ export function UncheckedNotice(): ReactElement {
     <Notice
       tone="warning"
       title={OBSTRUCTIONS_NOT_CHECKED}
-      message="“Clear” ignores trees and buildings for now."
+      message="Trees and buildings are ignored."
     />
   );
 }

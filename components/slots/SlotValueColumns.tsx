@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { useIsNarrow } from '@/hooks/useContentWidth';
 import type { SlotValues } from '@/utils/formatSlots';
 
 const COLUMNS: { key: keyof SlotValues; label: string }[] = [
@@ -17,14 +18,15 @@ export function describeSlotValues(values: SlotValues): string {
 
 /** The four values under their captions. Minimum widths align the columns from row to row. */
 export function SlotValueColumns({ values }: { values: SlotValues }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.columns}>
       {COLUMNS.map(({ key, label }) => (
         <View key={key} style={columnStyles[key]}>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="smallCaption" color="secondaryText">
             {label}
           </AppText>
-          <AppText variant="bodyBold">{values[key]}</AppText>
+          <AppText variant={isNarrow ? 'captionBold' : 'bodyBold'}>{values[key]}</AppText>
         </View>
       ))}
     </View>
@@ -32,10 +34,10 @@ export function SlotValueColumns({ values }: { values: SlotValues }): ReactEleme
 }
 
 const columnStyles = StyleSheet.create({
-  azimuth: { minWidth: 50 },
-  elevation: { minWidth: 54 },
-  skew: { minWidth: 76, maxWidth: '36%' },
-  distance: { minWidth: 72 },
+  azimuth: { minWidth: '16%' },
+  elevation: { minWidth: '18%' },
+  skew: { minWidth: '26%', maxWidth: 124 },
+  distance: { minWidth: '23%' },
 });
 
 const styles = StyleSheet.create({
@@ -43,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 2,
+    columnGap: 8,
     rowGap: 4,
   },
 });

@@ -109,7 +109,7 @@ test('a bearing from a hand compass gains the declination', async () => {
   await press('Mounting wall');
   await fill({ 'Wall faces': '180' });
   await press('From a hand compass', 'switch');
-  expect(screen.getByText('From true azimuth 271.3° clockwise to 91.3°.')).toBeOnTheScreen();
+  expect(screen.getByText('Blocks up to 90.0°, from 271.3° to 91.3° true')).toBeOnTheScreen();
 });
 
 test('the Android back button asks before discarding typed measurements', async () => {

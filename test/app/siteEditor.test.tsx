@@ -92,6 +92,12 @@ describe('coordinates', () => {
     },
   );
 
+  test('name the cause when a pasted pair is out of range', async () => {
+    await openNewSite();
+    await fill({ Latitude: '151.2, -33.9' });
+    expect(screen.getByText('Latitude must be from −90 to 90')).toBeOnTheScreen();
+  });
+
   test('are not split when a pair is typed', async () => {
     await openNewSite();
     await typeText('Latitude', '51.5, -0.1');

@@ -22,7 +22,7 @@ export class AppDriver {
   async launch(): Promise<void> {
     await this.page.goto('/');
     await this.waitForSitesList();
-    await this.setControls({ fixedTime: FIXED_TIME });
+    await this.setControls({ fixedTime: FIXED_TIME, pitchDeg: -90 });
   }
 
   async launchWithSamples(): Promise<void> {
@@ -185,7 +185,7 @@ export class AppDriver {
   async scrollToEnd(): Promise<void> {
     // A recycling list revises its height as rows are measured, so one scroll can fall short.
     for (let attempt = 0; attempt < 3; attempt++) {
-      await this.page.mouse.move(8, 520);
+      await this.page.mouse.move(8, 300);
       await this.page.mouse.wheel(0, 20_000);
       await this.page.waitForTimeout(150);
     }

@@ -1,8 +1,8 @@
-import { FULL_DISCLAIMER } from '@/constants/messages';
-
 import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
 import { printHandoff } from './printHandoff';
+
+import { FULL_DISCLAIMER } from '@/constants/messages';
 
 function createTestRoof(app: AppDriver, note = ''): Promise<void> {
   return app.createSite('Test Roof', '51.5', '−0.1', note);

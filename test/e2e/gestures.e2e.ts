@@ -26,6 +26,12 @@ test.describe('the planner', () => {
     expect(sheetTitle.y).toBeGreaterThan((await app.getPoint(app.getChart(), 0, 1)).y);
   });
 
+  test('a tap on a label opens its slot', async ({ app, page }) => {
+    const { x, y } = await app.getPoint(app.getChart().getByText('Hot Bird'));
+    await page.touchscreen.tap(x, y);
+    await expect(app.find('heading', 'Hot Bird')).toBeVisible();
+  });
+
   test('dragging the sheet down closes it', async ({ app, page }) => {
     await app.openSlot('freesat');
     await page.waitForTimeout(ANIMATION_SETTLE_MS);

@@ -1,9 +1,9 @@
-import { FULL_DISCLAIMER } from '@/constants/messages';
-
 import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
 import { type PrintedHandoff, printHandoff } from './printHandoff';
 import { LONG_NAME } from './states/siteStates';
+
+import { FULL_DISCLAIMER } from '@/constants/messages';
 
 async function exportSite(app: AppDriver, name: string): Promise<PrintedHandoff> {
   await app.tap('Export');

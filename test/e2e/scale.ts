@@ -1,15 +1,15 @@
 // Times the dev entry point's production build under CPU throttling, as a proxy for a cheap phone.
 // It reports figures and asserts none, because timings vary from machine to machine.
+import type { AppDriver } from './AppDriver';
+import { test } from './fixtures';
+
 import type { DevApi } from '@/dev/devApi';
 import type { ScreenPoint } from '@/geometry/chartProjection';
 import { getPercentile } from '@/scripts/statistics';
 
-import type { AppDriver } from './AppDriver';
-import { test } from './fixtures';
-
 declare const clearArcDev: DevApi;
 
-const CPU_THROTTLING_RATE = 4;
+const CPU_THROTTLING_RATE = Number(process.env.CPU_THROTTLING_RATE ?? 4);
 const RUN_COUNT = 3;
 const FRAME_COUNT = 60;
 const IDLE_MS = 900;
@@ -133,6 +133,8 @@ async function measureTapsMs(app: AppDriver): Promise<Record<string, number>> {
 
 async function measureGesturesMs(app: AppDriver): Promise<Record<string, number[]>> {
   await measureLaunchMs(app);
+  // A finger moving over the header causes no render, so this is the cost of the method itself.
+  const baseline = await measureFramesMs(app, (fraction) => [{ x: 60 + 100 * fraction, y: 84 }]);
   const listScroll = await measureFramesMs(app, (fraction) => [
     { x: 195, y: 760 - 600 * fraction },
   ]);
@@ -147,7 +149,7 @@ async function measureGesturesMs(app: AppDriver): Promise<Record<string, number[
   const vertexDrag = await measureFramesMs(app, (fraction) => [
     { x: handle.x - 120 * fraction, y: handle.y - 70 * fraction },
   ]);
-  return { listScroll, pinch, vertexDrag };
+  return { baseline, listScroll, pinch, vertexDrag };
 }
 
 for (const { siteCount, userSlotCount } of DATA_SETS) {

@@ -13,7 +13,12 @@ const LARGE_FONT_SCALE = 1.5;
 function enlargeText(app: AppDriver): Promise<void> {
   return app.page.evaluate((scale) => {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')]
-      .filter((element) => !element.closest('[role=toolbar], [aria-label="Chart view"]'))
+      .filter(
+        (element) =>
+          !element.closest(
+            '[role=toolbar], [role=banner] [role=heading], [aria-label="Chart view"]',
+          ),
+      )
       .map((element) => ({ element, style: getComputedStyle(element) }))
       .filter(({ style }) => /Nunito|SpaceMono/.test(style.fontFamily))
       .map(({ element, style }) => ({

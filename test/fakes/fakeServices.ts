@@ -15,7 +15,7 @@ export interface FakeServices extends Services, FakeDocuments {
 }
 
 /** A PNG of one pixel. */
-export const FAKE_PNG_BASE64 =
+const FAKE_PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 export function createFakeServices(

@@ -6,7 +6,7 @@ import type { States } from './siteStates';
 import type { FakeControlValues } from '@/test/fakes/fakeControls';
 
 /** Long enough for the sensor filter to follow a change of pose. */
-export const SENSOR_SETTLE_MS = 2000;
+const SENSOR_SETTLE_MS = 2000;
 
 async function openAlign(
   app: AppDriver,
@@ -59,7 +59,7 @@ export const ALIGN_STATES: States = {
   },
   'align-blocked': async (app) => {
     await openAlign(app, { lat: 52.52, lon: 13.4 }, 'Berlin balcony');
-    await app.tap(/^Hispasat/, 'radio');
+    await app.tap(/^Türksat/, 'radio');
   },
   'align-sun-check': async (app) => {
     await openAlign(app);
@@ -89,6 +89,10 @@ export const ALIGN_STATES: States = {
   'camera-edge-arrow': (app) => openCamera(app, { headingDeg: 203, pitchDeg: 20 }),
   'camera-blocked': (app) => openCamera(app, { camera: 'blocked' }),
   'camera-failed': (app) => openCamera(app, { camera: 'mountError' }),
+  'camera-trace-dialog': async (app) => {
+    await openCamera(app, { pitchDeg: 10 });
+    await app.tap('Trace the skyline');
+  },
   'camera-tracing': traceGable,
   'camera-trace-review': async (app) => {
     await traceGable(app);
