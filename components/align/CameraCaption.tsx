@@ -11,8 +11,8 @@ import { useTurnGuidance } from '@/hooks/useTurnGuidance';
 import { selectCameraPose, selectSourceText } from '@/stores/alignStore';
 import { formatAngle, formatHeading } from '@/utils/formatNumbers';
 
-/** The heights of the two plates at normal text size, which the overlay keeps clear. */
-export const CAPTION_HEIGHTS = { top: 54, bottom: 28 };
+/** The heights of the two plates on a narrow phone, which the overlay keeps clear. */
+export const CAPTION_HEIGHTS = { top: 70, bottom: 28 };
 
 /** The turn and the heading's source above the picture, and the crosshair's direction below it. */
 export function CameraCaption({

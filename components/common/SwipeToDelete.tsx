@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 import { useColorTokens } from '@/context/ColorTokensContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { layout, ROW_RADIUS } from '@/styles/layout';
 
 interface SwipeToDeleteProps {
@@ -35,6 +36,10 @@ export function SwipeToDelete({
     return () => swipeable?.reset();
   }, [isSwiped]);
 
+  // Swipeable rebuilds its gestures whenever one of these changes, which recycling must not cause.
+  const handleOpenStart = useStableCallback(() => setIsSwiped(true));
+  const handleClose = useStableCallback(() => setIsSwiped(false));
+
   function requestDeletion(): void {
     swipeableRef.current?.close();
     onDelete();
@@ -46,8 +51,8 @@ export function SwipeToDelete({
       friction={1.5}
       overshootRight={false}
       containerStyle={styles.container}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={handleOpenStart}
+      onSwipeableClose={handleClose}
       renderRightActions={() => (
         <View style={styles.actionArea}>
           {isSwiped && (

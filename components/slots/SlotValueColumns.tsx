@@ -36,7 +36,7 @@ export function SlotValueColumns({ values }: { values: SlotValues }): ReactEleme
 const columnStyles = StyleSheet.create({
   azimuth: { minWidth: '16%' },
   elevation: { minWidth: '18%' },
-  skew: { minWidth: '26%', maxWidth: 124 },
+  skew: { minWidth: '26%', maxWidth: '33%' },
   distance: { minWidth: '23%' },
 });
 

@@ -53,6 +53,7 @@ function SunScreen({ plan: { site }, planned }: SlotScreenProps): ReactElement {
     <ScrollScreen
       header={<ScreenHeader title="Sun check" subtitle={formatSlotName(planned.slot)} />}
     >
+      <Notice tone="warning" title={SUN_WARNING} />
       <Card>
         <Heading>A bearing from shadows</Heading>
         {crossing ? (
@@ -85,7 +86,7 @@ function SunScreen({ plan: { site }, planned }: SlotScreenProps): ReactElement {
             : 'The sun does not pass within 1° of this slot in the next year.'}
         </AppText>
       </Card>
-      <Notice tone="warning" title={SUN_WARNING} />
+
       <Caption isCentered>
         {`Times are in this phone’s time zone${timeZone ? `, ${timeZone}` : ''}. ${SHORT_DISCLAIMER}`}
       </Caption>
