@@ -42,7 +42,7 @@ export function AzimuthStep(props: AlignProps): ReactElement {
             </AppText>
           </Card>
         )}
-      </Deferred>{' '}
+      </Deferred>
     </>
   );
 }

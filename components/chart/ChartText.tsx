@@ -4,7 +4,7 @@ import { Text, type TextProps } from 'react-native-svg';
 import { FONTS } from '@/styles/typography';
 import { LABEL_FONT_SIZE } from '@/utils/slotLabels';
 
-interface ChartTextProps extends Pick<TextProps, 'textAnchor' | 'opacity'> {
+interface ChartTextProps extends Pick<TextProps, 'textAnchor'> {
   x: number;
   /** The vertical center of the text. */
   y: number;

@@ -79,6 +79,13 @@ describe('the slot sheet', () => {
     expect(screen.getByText('Almost overhead: set the elevation first')).toBeOnTheScreen();
   });
 
+  test('warns from 2030 that the declination is extrapolated', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await renderApp({ site: {}, controls: { fixedTime: '2030-06-01T12:00:00Z' } });
+    await openSlot('freesat');
+    expect(screen.getByText('Declination is an estimate')).toBeOnTheScreen();
+  });
+
   test('steps to a neighbor 0.1° away', async () => {
     await renderApp({ site: {} });
     await openSlot('badr');

@@ -7,6 +7,13 @@ import { AppProviders } from '@/components/root/AppProviders';
 
 export { screen };
 
+/** React Native throws on a string outside Text, but the test renderer and the browser accept it. */
+function findStrayStrings(node, parentType) {
+  if (typeof node === 'string') return parentType === 'Text' ? [] : [`"${node}" in ${parentType}`];
+  const children = Array.isArray(node) ? node : (node?.children ?? []);
+  return children.flatMap((child) => findStrayStrings(child, node.type));
+}
+
 /**
  * Renders the real routes on real SQLite. With `site`, that site is stored first and `route` is
  * relative to its planner.
@@ -77,8 +84,13 @@ function spyOnListeners(emitter) {
       .map((entry) => entry.listener);
 }
 
+async function updateApp(action) {
+  await act(async () => action());
+  expect(findStrayStrings(screen.toJSON())).toEqual([]);
+}
+
 export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+  return updateApp(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Finds by label, which is much faster than by role and name, then checks the role. */
@@ -90,7 +102,7 @@ export function getControl(label, role = 'button') {
 
 export async function press(label, role = 'button') {
   const control = getControl(label, role);
-  await act(async () => fireEvent.press(control));
+  await updateApp(() => fireEvent.press(control));
 }
 
 /** Two presses before the next render, as a double tap on a slow phone. */
@@ -105,14 +117,14 @@ export async function pressTwice(label) {
 /** The dialog is rendered last, so its button is the last with that label. */
 export async function pressInDialog(label) {
   const button = screen.getAllByLabelText(label).at(-1);
-  await act(async () => fireEvent.press(button));
+  await updateApp(() => fireEvent.press(button));
 }
 
 /** Sets each field's whole text at once, as a paste does. */
 export async function fill(fields) {
   for (const [label, text] of Object.entries(fields)) {
     const input = screen.getByLabelText(label);
-    await act(async () => fireEvent.changeText(input, text));
+    await updateApp(() => fireEvent.changeText(input, text));
   }
 }
 
