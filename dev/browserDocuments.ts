@@ -1,6 +1,6 @@
 /**
  * Rasterizes the SVG inside element at its layout size and the screen's density, as
- * react-native-view-shot does on a phone. Its web build captures the smaller, transformed size.
+ * react-native-view-shot does on a phone. The preview's scale transform must not apply.
  */
 export async function captureSvg(element: HTMLElement): Promise<string> {
   const svg = element.querySelector('svg');
