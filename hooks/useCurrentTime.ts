@@ -4,6 +4,9 @@ import { useIsScreenActive } from './useIsScreenActive';
 
 import { useServices } from '@/context/ServicesContext';
 
+/** Keeps the refresh on mount from repeating all work that depends on the time. */
+const MIN_CHANGE_MS = 1000;
+
 /** The time, refreshed every intervalMs while the screen is active and as soon as it becomes so. */
 export function useCurrentTime(intervalMs: number): Date {
   const services = useServices();
@@ -12,7 +15,12 @@ export function useCurrentTime(intervalMs: number): Date {
 
   useEffect(() => {
     if (!isActive) return undefined;
-    const refreshTime = (): void => setNow(services.getCurrentTime());
+    function refreshTime(): void {
+      const time = services.getCurrentTime();
+      setNow((shown) =>
+        Math.abs(time.getTime() - shown.getTime()) < MIN_CHANGE_MS ? shown : time,
+      );
+    }
     const timer = setInterval(refreshTime, intervalMs);
     refreshTime();
     return () => clearInterval(timer);
