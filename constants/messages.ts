@@ -11,6 +11,10 @@ export const FULL_DISCLAIMER =
 export const SKEW_ABBREVIATIONS =
   'Skew is as seen from behind the dish: CW is clockwise, CCW is counter-clockwise.';
 
+export const SLOT_VALUES_LEGEND = `Azimuth is from true north. ${SKEW_ABBREVIATIONS}`;
+
+export const SKEW_VIEWPOINT = 'Skew is as seen from behind the dish, looking at the satellite.';
+
 export const SKEW_CAVEAT =
   'This is geometric skew: a provider’s own figure overrides it, and circular polarisation ' +
   'needs none.';

@@ -3,7 +3,7 @@ import { type ChartProjection, isOnScreen, type ScreenPoint } from './chartProje
 import { fitViewport, getCenterAzimuthDeg, type Viewport } from './chartViewport';
 import { createEdgeIndex } from './edgeIndex';
 import { buildOutlineEdges, type OutlineEdge } from './outlineEdges';
-import type { PlannedSlot, SitePlan } from './sitePlan';
+import { getChartSlots, type PlannedSlot, type SitePlan } from './sitePlan';
 import { computeStatus } from './slotResults';
 
 import type { Outline, SkyPoint } from '@/types/sky';
@@ -68,4 +68,9 @@ export function createDraftScene(plan: SitePlan, outlines: readonly Outline[]): 
     return status === planned.status ? planned : { ...planned, status };
   });
   return { ...scene, slots };
+}
+
+/** The nearby slots and every pin above the horizon, even outside the arc window. */
+export function createSceneWithPins(plan: SitePlan): ChartScene {
+  return createChartScene(plan, getChartSlots(plan, plan.pinnedSlots));
 }

@@ -1,3 +1,4 @@
+import { RAD_PER_DEG } from './angles';
 import type { ScreenPoint } from './chartProjection';
 
 import type { ChartStatus } from '@/types/slot';
@@ -40,7 +41,7 @@ export function buildMarkersPath(
 
 /** The point at radius from center, at angleDeg clockwise from the top of the screen. */
 export function getPolarPoint(center: ScreenPoint, radius: number, angleDeg: number): ScreenPoint {
-  const angleRad = (angleDeg * Math.PI) / 180;
+  const angleRad = angleDeg * RAD_PER_DEG;
   return { x: center.x + radius * Math.sin(angleRad), y: center.y - radius * Math.cos(angleRad) };
 }
 

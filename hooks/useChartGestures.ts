@@ -41,7 +41,7 @@ export function useChartGestures(
 
   const handleTap = useStableCallback((point: ScreenPoint) => onTap(point, projection));
 
-  const handleTouchDown = useStableCallback(({ x, y }: ScreenPoint) => {
+  const recordTouchDown = useStableCallback(({ x, y }: ScreenPoint) => {
     touchDownRef.current = { x, y };
   });
 
@@ -70,7 +70,7 @@ export function useChartGestures(
   });
 
   // The focus is fixed when the second finger lands; the live focal point jumps when one lifts.
-  const handleTouchesDown = useStableCallback(({ allTouches }: GestureTouchEvent) => {
+  const recordPinchFocus = useStableCallback(({ allTouches }: GestureTouchEvent) => {
     const [first, second = first] = allTouches;
     pinchFocusRef.current = projection.unprojectPoint({
       x: (first.x + second.x) / 2,
@@ -91,15 +91,13 @@ export function useChartGestures(
       .maxDistance(PAGE_SCROLL_THRESHOLD)
       .onStart(handleTap);
     const pinch = Gesture.Pinch()
-      .withTestId('chart-pinch')
       .runOnJS(true)
-      .onTouchesDown(handleTouchesDown)
+      .onTouchesDown(recordPinchFocus)
       .onChange(handlePinch);
     const pan = Gesture.Pan()
-      .withTestId('chart-pan')
       .runOnJS(true)
       .maxPointers(1)
-      .onBegin(handleTouchDown)
+      .onBegin(recordTouchDown)
       .onStart(handlePanStart)
       .onChange(handlePan)
       .onEnd(handlePanEnd);
@@ -114,11 +112,11 @@ export function useChartGestures(
   }, [
     takesAllDrags,
     handleTap,
-    handleTouchDown,
+    recordTouchDown,
     handlePanStart,
     handlePan,
     handlePanEnd,
-    handleTouchesDown,
+    recordPinchFocus,
     handlePinch,
   ]);
 }

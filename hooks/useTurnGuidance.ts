@@ -17,6 +17,7 @@ export interface TurnGuidance {
   text: string;
   /** "onTarget" needs a manual or shadow-corrected heading. */
   phase: 'waiting' | 'turning' | 'roughlyOnBearing' | 'onTarget';
+  hasArrived: boolean;
   hasLowConfidence: boolean;
 }
 
@@ -45,7 +46,7 @@ export function useTurnGuidance(targetAzDeg: number): TurnGuidance {
       : { phase: 'roughlyOnBearing', text: 'Roughly on bearing' };
   }
 
-  const guidance = { ...describeTurn(), hasLowConfidence };
+  const guidance = { ...describeTurn(), hasArrived, hasLowConfidence };
   usePacedAnnouncement(hasLowConfidence ? `${guidance.text}, low confidence` : guidance.text);
   return guidance;
 }

@@ -5,6 +5,7 @@ import {
   NO_GEOSTATIONARY_VIEW,
   OBSTRUCTIONS_NOT_CHECKED,
   SKEW_CAVEAT,
+  SKEW_VIEWPOINT,
 } from '@/constants/messages';
 import { OUTLINE_KIND_LABELS } from '@/constants/outlineKinds';
 import { computeFaceAngleDeg } from '@/geometry/dishFace';
@@ -99,7 +100,7 @@ function createSlot(planned: PlannedSlot, plan: SitePlan, field: MagneticField):
 function describeSlots({ hasView, pinnedSlots }: SitePlan): string {
   if (!hasView) return `${NO_GEOSTATIONARY_VIEW} from this site.`;
   if (pinnedSlots.length === 0) return 'No slots pinned.';
-  return `Skew is as seen from behind the dish, looking at the satellite. ${SKEW_CAVEAT}`;
+  return `${SKEW_VIEWPOINT} ${SKEW_CAVEAT}`;
 }
 
 function describeReading(reading: HeadingReading | null, field: MagneticField): string {

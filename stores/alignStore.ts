@@ -75,7 +75,7 @@ export function selectCameraPose(state: AlignState): CameraPose | null {
   return { azDeg, elDeg: state.tilt.cameraElDeg, rollDeg: state.tilt.rollDeg };
 }
 
-/** Rounded to less than a pixel on the dial, so that a still phone causes no renders. */
+/** Rounded to less than a pixel on the dial, so that smaller changes cause no render. */
 export function selectHeadingDeg(state: AlignState): number | null {
   const reading = selectReading(state);
   return reading && roundTo(reading.valueDeg, 1);

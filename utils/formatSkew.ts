@@ -1,5 +1,6 @@
 import { formatAngle } from './formatNumbers';
 
+import { SKEW_VIEWPOINT } from '@/constants/messages';
 import { roundTo } from '@/geometry/angles';
 import { isNearEquator } from '@/geometry/lookAngles';
 
@@ -51,5 +52,5 @@ export function formatSkew(skewDeg: number, latDeg: number): SkewText {
 
 export function describeSkewViewpoint({ facingDirection }: SkewText): string {
   const facingText = facingDirection ? ` Facing the dish, it is ${facingDirection}.` : '';
-  return `Skew is as seen from behind the dish, looking at the satellite.${facingText}`;
+  return SKEW_VIEWPOINT + facingText;
 }

@@ -23,7 +23,7 @@ export function CameraCaption({
   field: MagneticField;
 }): ReactElement {
   const plateStyle = [styles.plate, { backgroundColor: useChartPalette().control }];
-  const { text, phase, hasLowConfidence } = useTurnGuidance(targetAzDeg);
+  const { text, hasArrived, hasLowConfidence } = useTurnGuidance(targetAzDeg);
   const sourceText = useAlignState((state) => selectSourceText(state, field));
   const directionText = useAlignState((state) => {
     const pose = selectCameraPose(state);
@@ -42,7 +42,7 @@ export function CameraCaption({
         </AppText>
       </View>
       <View style={[plateStyle, styles.bottom]}>
-        {(phase === 'onTarget' || phase === 'roughlyOnBearing') && (
+        {hasArrived && (
           <AppText variant="caption" color="onFill" isCentered>
             {ARRIVAL_ADVICE}
           </AppText>

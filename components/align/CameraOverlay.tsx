@@ -17,8 +17,8 @@ import {
 } from '@/geometry/cameraProjection';
 import { type CameraScene, createCameraScene, projectCameraScene } from '@/geometry/cameraScene';
 import type { Size } from '@/geometry/chartProjection';
-import { createChartScene } from '@/geometry/chartScene';
-import { getChartSlots, type PlannedSlot } from '@/geometry/sitePlan';
+import { createSceneWithPins } from '@/geometry/chartScene';
+import type { PlannedSlot } from '@/geometry/sitePlan';
 import { buildCirclesPath, buildPolylinePath } from '@/geometry/svgPaths';
 import { convertToVector } from '@/geometry/vectors';
 import { useAlignState } from '@/hooks/useStoreState';
@@ -128,10 +128,7 @@ export function CameraOverlay({
   size,
 }: Omit<AlignProps, 'field'> & { size: Size }): ReactElement {
   const pose = useAlignState(selectCameraPose);
-  const scene = useMemo(
-    () => createCameraScene(createChartScene(plan, getChartSlots(plan, plan.pinnedSlots))),
-    [plan],
-  );
+  const scene = useMemo(() => createCameraScene(createSceneWithPins(plan)), [plan]);
   const camera = pose && createCamera(pose, size);
   const crosshairPath = `M${size.width / 2} ${size.height / 2}m-34 0h14m40 0h14m-34 -34v14m0 40v14m0 -35v2`;
 

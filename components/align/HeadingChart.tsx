@@ -7,8 +7,7 @@ import { SkyPicture } from '@/components/chart/SkyPicture';
 import { Card } from '@/components/common/Card';
 import { useChartPalette } from '@/context/ColorTokensContext';
 import { type ChartProjection, createChartProjection } from '@/geometry/chartProjection';
-import { createChartScene, fitScene } from '@/geometry/chartScene';
-import { getChartSlots } from '@/geometry/sitePlan';
+import { createSceneWithPins, fitScene } from '@/geometry/chartScene';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useAlignState } from '@/hooks/useStoreState';
 import { selectHeadingDeg } from '@/stores/alignStore';
@@ -34,7 +33,7 @@ export function HeadingChart({ plan, target }: Omit<AlignProps, 'field'>): React
   const width = useContentWidth();
   if (!plan.hasView) return null;
 
-  const scene = createChartScene(plan, getChartSlots(plan, plan.pinnedSlots));
+  const scene = createSceneWithPins(plan);
   const projection = createChartProjection(fitScene(scene), { ...PLOT_SIZE, width });
   return (
     <Card isFlush>

@@ -9,8 +9,7 @@ export const ARRIVAL_ADVICE =
   'Pick a landmark ahead and aim the dish at it. Sweep slowly and peak on the receiver’s signal meter.';
 
 export function TurnInstruction({ targetAzDeg }: { targetAzDeg: number }): ReactElement {
-  const { text, phase, hasLowConfidence } = useTurnGuidance(targetAzDeg);
-  const hasArrived = phase === 'onTarget' || phase === 'roughlyOnBearing';
+  const { text, phase, hasArrived, hasLowConfidence } = useTurnGuidance(targetAzDeg);
 
   return (
     <View accessible style={[layout.centered, styles.instruction]}>

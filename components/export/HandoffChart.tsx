@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArcChart } from '@/components/chart/ArcChart';
 import { createChartProjection } from '@/geometry/chartProjection';
-import { createChartScene, fitScene } from '@/geometry/chartScene';
-import { getChartSlots, type SitePlan } from '@/geometry/sitePlan';
+import { createSceneWithPins, fitScene } from '@/geometry/chartScene';
+import type { SitePlan } from '@/geometry/sitePlan';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { PAPER_CHART_PALETTE } from '@/styles/chartPalettes';
 import { CARD_PADDING } from '@/styles/layout';
@@ -25,7 +25,7 @@ export const HandoffChart = memo(function HandoffChart(props: {
 }): ReactElement {
   const { plan, captureRef } = props;
   const displayScale = (useContentWidth() - 2 * CARD_PADDING) / CAPTURE_SIZE.width;
-  const scene = createChartScene(plan, getChartSlots(plan, plan.pinnedSlots));
+  const scene = createSceneWithPins(plan);
   const projection = createChartProjection(fitScene(scene), PLOT_SIZE);
 
   return (

@@ -5,7 +5,7 @@ import { Caption } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { NavigationRow } from '@/components/common/NavigationRow';
 import { Notice } from '@/components/common/Notice';
-import { SKEW_ABBREVIATIONS } from '@/constants/messages';
+import { SLOT_VALUES_LEGEND } from '@/constants/messages';
 import type { SitePlan } from '@/geometry/sitePlan';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { GAP, layout } from '@/styles/layout';
@@ -46,7 +46,7 @@ export const NearbyFooter = memo(function NearbyFooter(
           onPress={() => openRoute('/limits')}
         />
       </Card>
-      <Caption isCentered>{`Azimuth is from true north. ${SKEW_ABBREVIATIONS}`}</Caption>
+      <Caption isCentered>{SLOT_VALUES_LEGEND}</Caption>
     </View>
   );
 });

@@ -12,7 +12,7 @@ import { PairTable } from '@/components/compare/PairTable';
 import { PinsChart } from '@/components/compare/PinsChart';
 import { RooftopIllustration } from '@/components/drawings/RooftopIllustration';
 import { UncheckedNotice } from '@/components/slots/SlotCautions';
-import { SKEW_ABBREVIATIONS } from '@/constants/messages';
+import { SLOT_VALUES_LEGEND } from '@/constants/messages';
 import { usePins } from '@/hooks/usePins';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useSitePlan } from '@/hooks/useSitePlan';
@@ -54,7 +54,7 @@ function CompareScreen({ site }: SiteScreenProps): ReactElement {
         />
       )}
       {plan.hasView && site.outlines.length === 0 && <UncheckedNotice />}
-      <Caption isCentered>{`Azimuth is from true north. ${SKEW_ABBREVIATIONS}`}</Caption>
+      <Caption isCentered>{SLOT_VALUES_LEGEND}</Caption>
     </ScrollScreen>
   );
 }
